@@ -1,0 +1,45 @@
+import { freeRanges, openHours, type Setting } from '../booking/availability';
+import type { SitedCharger } from '../model/building';
+import type { Membership } from '../model/people';
+import { minutesOf, type Interval } from '../time/intervals';
+import { DAY, HOUR, ceilToSlot, type Instant } from '../time/units';
+import { clockOf, dayInterval, dayOf } from '../time/zone';
+
+export const MIN_OPPORTUNITY_MIN = 30;
+
+const ahead = ({ start, end }: Interval, now: Instant): Interval => ({
+  start: Math.max(start, ceilToSlot(now)),
+  end,
+});
+
+/** Rules out, without any reads, time that is too short or cannot be today in any zone. */
+export const worthAnnouncing = (freed: Interval, now: Instant): boolean =>
+  minutesOf(ahead(freed, now)) >= MIN_OPPORTUNITY_MIN && freed.start < now + DAY + HOUR;
+
+/** The first part of the freed time that is still free, long enough and starts today. */
+export function findOpportunity(
+  setting: Setting,
+  charger: SitedCharger,
+  taken: readonly Interval[],
+  freed: Interval,
+): Interval | undefined {
+  const { now, timeZone } = setting;
+  return freeRanges(openHours(setting, ahead(freed, now)), charger, taken).find(
+    (range) =>
+      minutesOf(range) >= MIN_OPPORTUNITY_MIN &&
+      dayOf(range.start, timeZone) === dayOf(now, timeZone),
+  );
+}
+
+/** Counts one more notice: the second of a day is the last. */
+export function afterOpportunity(membership: Membership, { now, timeZone }: Setting): Membership {
+  const today = dayOf(now, timeZone);
+  return membership.lastOpportunityDay === today
+    ? { ...membership, nextOpportunityAt: dayInterval(today, timeZone).end }
+    : { ...membership, lastOpportunityDay: today };
+}
+
+export function isQuietHour(instant: Instant, timeZone: string): boolean {
+  const time = clockOf(instant, timeZone);
+  return time >= '22:00' || time < '07:00';
+}
