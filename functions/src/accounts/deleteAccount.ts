@@ -1,0 +1,28 @@
+import { isCurrentSession } from '../calls/access';
+import type { Handler, Visit } from '../calls/handler';
+import { endMembership } from '../members/roster';
+import { refuse } from '../refuse';
+import { keyedDigest } from '../store/ids';
+import { having } from '../store/queries';
+import { leaveJob, transact } from '../work/work';
+import { eraseAccount } from './erase';
+import { erasureJobId } from './profile';
+
+/** Needs no profile, so that an interrupted deletion can be asked for again. */
+export const deleteAccount: Handler<'deleteAccount', Visit> = async (visit) => {
+  const token = visit.token ?? refuse({ reason: 'signed_out' });
+  const userId = token.uid;
+  // One commit shuts every door, or none if a condominium would lose its last administrator.
+  await transact(visit, async (attempt) => {
+    const [user] = await attempt.lock(['users', userId]);
+    if (user && !isCurrentSession(token, user)) refuse({ reason: 'signed_out' });
+    for (const membership of await attempt.watchAll(having('memberships', 'userId', userId))) {
+      await endMembership(attempt, membership, null);
+    }
+    if (user) attempt.remove('emailCodes', keyedDigest(visit.hashKey, user.email));
+    attempt.remove('users', userId);
+    leaveJob(attempt, { kind: 'erase_account', userId }, erasureJobId(userId));
+  });
+  // The job would do this too, but in silence: the person has to hear of a failure.
+  await eraseAccount(visit, { userId });
+};

@@ -1,0 +1,46 @@
+import { DAY, HOUR, MINUTE, SECOND, type Instant } from '@domain/time/units';
+
+import { refuse } from '../refuse';
+import type { Attempt } from '../store/attempt';
+import { keyedDigest } from '../store/ids';
+import { transact, type Work } from '../work/work';
+
+const ALLOWANCES = {
+  codesPerAddress: { count: 10, per: DAY },
+  failuresPerAddress: { count: 10, per: DAY },
+  /** A building of 2,000 can sign up in one day from behind one router. */
+  codesPerIp: { count: 300, per: HOUR },
+  failuresPerIp: { count: 300, per: HOUR },
+  wrongInviteCodes: { count: 10, per: HOUR },
+  wrongChargerCodes: { count: 8, per: 3 * MINUTE },
+};
+type Allowance = keyof typeof ALLOWANCES;
+
+export const throttled = (until: Instant, now: Instant): never =>
+  refuse({ reason: 'throttled', waitSeconds: Math.ceil((until - now) / SECOND) });
+
+/** Refuses if the allowance is used up. Otherwise gives a function that uses it once. */
+export async function allow(work: Work, attempt: Attempt, allowance: Allowance, subject: string) {
+  const { count, per } = ALLOWANCES[allowance];
+  const id = keyedDigest(work.hashKey, allowance, subject);
+  const [stored] = await attempt.watch(['rateLimits', id]);
+  const isRunning = stored !== null && stored.expiresAt > attempt.now;
+  const tally = isRunning ? stored : { id, count: 0, expiresAt: attempt.now + per };
+  if (tally.count >= count) throttled(tally.expiresAt, attempt.now);
+  return (uses = 1) => attempt.put('rateLimits', { ...tally, count: tally.count + uses });
+}
+
+/** Runs a look-up by a secret code, counting the tries that find nothing. */
+export const guess = <T>(
+  work: Work,
+  allowance: Allowance,
+  subject: string,
+  lookUp: () => Promise<T | null | undefined>,
+): Promise<T | null> =>
+  transact(work, async (attempt) => {
+    const use = await allow(work, attempt, allowance, subject);
+    const found = (await lookUp()) ?? null;
+    // A right guess writes the tally too, so that guesses sent at once cannot outrun the count.
+    use(found === null ? 1 : 0);
+    return found;
+  });

@@ -1,0 +1,32 @@
+import { LIMITS } from '@domain/contract/fields';
+
+import { administer } from '../calls/access';
+import type { Handler } from '../calls/handler';
+import { logActivity } from '../oversight/activity';
+import { refuse } from '../refuse';
+import { having } from '../store/queries';
+import { leaveJob } from '../work/work';
+import { changeOf, offerNewTime, refuseIfForeign } from './service';
+
+export const saveStation: Handler<'saveStation'> = (call, { stationId: id, ...station }) =>
+  administer(call, station.condoId, async (attempt) => {
+    const { condoId } = station;
+    const [before] = await attempt.watch(['stations', id]);
+    refuseIfForeign(before, condoId);
+    const change = changeOf(before, station);
+
+    if (change === 'added') {
+      const others = await attempt.lockAll(having('stations', 'condoId', condoId));
+      if (others.length >= LIMITS.stations) {
+        refuse({ reason: 'too_many_stations', limit: LIMITS.stations });
+      }
+    } else if (change !== 'changed') {
+      const chargers = await attempt.lockAll(having('chargers', 'stationId', id));
+      const chargerIds = chargers.map((charger) => charger.id);
+      if (station.active) for (const charger of chargers) offerNewTime(attempt, charger);
+      else leaveJob(attempt, { kind: 'clear_chargers', condoId, chargerIds });
+    }
+
+    attempt.put('stations', { id, ...station });
+    logActivity(call, attempt, { condoId, action: `station_${change}`, label: station.name });
+  });

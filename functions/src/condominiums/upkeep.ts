@@ -1,0 +1,43 @@
+import type { Task } from '../store/documents';
+import { having } from '../store/queries';
+import { transact, type Work } from '../work/work';
+
+const MEMBERSHIPS_PER_COMMIT = 200;
+
+/** Doors first, then what they led to. */
+const CONDOMINIUM_DATA = [
+  'inviteCodes',
+  'memberships',
+  'queueEntries',
+  'reservations',
+  'occupancy',
+  'chargerCodes',
+  'chargers',
+  'stations',
+  'rules',
+  'blocks',
+  'problems',
+  'activity',
+  'notifications',
+] as const;
+
+export async function eraseCondominium({ store }: Work, { condoId }: Task<'erase_condominium'>) {
+  for (const collection of CONDOMINIUM_DATA) {
+    await store.deleteAll(having(collection, 'condoId', condoId));
+  }
+}
+
+/** The picker shows a condominium from the membership alone, even to someone still waiting. */
+export async function renameInMemberships(work: Work, { condoId }: Task<'rename_condominium'>) {
+  const roster = await work.store.find(having('memberships', 'condoId', condoId));
+  for (let from = 0; from < roster.length; from += MEMBERSHIPS_PER_COMMIT) {
+    const batch = roster.slice(from, from + MEMBERSHIPS_PER_COMMIT);
+    await transact(work, async (attempt) => {
+      const [condo] = await attempt.lock(['condominiums', condoId]);
+      if (!condo) return;
+      const names = { condoName: condo.name, condoCity: condo.city };
+      const current = await attempt.watch(...batch.map(({ id }) => ['memberships', id] as const));
+      for (const each of current) if (each) attempt.put('memberships', { ...each, ...names });
+    });
+  }
+}

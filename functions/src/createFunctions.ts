@@ -1,0 +1,48 @@
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { onCall, type CallableRequest } from 'firebase-functions/https';
+import type { GlobalOptions } from 'firebase-functions/options';
+import { onSchedule } from 'firebase-functions/scheduler';
+
+import { requests, type CallableName } from '@domain/contract/requests';
+
+import { copyProfileToMemberships } from './accounts/profile';
+import { dispatch } from './calls/dispatch';
+import type { Origin } from './calls/handler';
+import type { Server } from './server';
+import { perform } from './work/perform';
+import { sweep } from './work/sweep';
+
+function originOf({ auth, rawRequest }: CallableRequest): Origin {
+  // Google's front end appends the address that it saw. Earlier entries are the caller's own words.
+  const forwarded = rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim();
+  return {
+    token: auth ? { ...auth.token, uid: auth.uid } : null,
+    ip: forwarded ?? rawRequest.ip ?? '',
+  };
+}
+
+/** `connect` runs for each invocation, since secrets can be read only then. */
+export function createFunctions(
+  connect: () => Server | Promise<Server>,
+  options: Pick<GlobalOptions, 'region' | 'secrets'>,
+) {
+  const callables = (Object.keys(requests) as CallableName[]).map((name) => {
+    const answer = async (request: CallableRequest) =>
+      (await dispatch(await connect(), name, request.data, originOf(request))) ?? {};
+    return [name, onCall(options, answer)] as const;
+  });
+
+  return {
+    ...Object.fromEntries(callables),
+
+    runDueWork: onSchedule({ ...options, schedule: '* * * * *', timeoutSeconds: 300 }, async () => {
+      await sweep(await connect());
+    }),
+
+    syncProfile: onDocumentUpdated(
+      { ...options, document: 'users/{userId}', retry: true },
+      async ({ params }) =>
+        perform(await connect(), (work) => copyProfileToMemberships(work, params.userId)),
+    ),
+  };
+}

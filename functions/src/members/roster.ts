@@ -1,0 +1,68 @@
+import { memberKey } from '@domain/model/collections';
+import { ASK_AGAIN_AFTER, type Membership } from '@domain/model/people';
+import type { Instant } from '@domain/time/units';
+
+import { administer, isAdmin } from '../calls/access';
+import type { Handler } from '../calls/handler';
+import { notify } from '../notices/write';
+import { logActivity } from '../oversight/activity';
+import { refuse } from '../refuse';
+import type { Attempt } from '../store/attempt';
+import { admins } from '../store/queries';
+import { leaveJob, transact } from '../work/work';
+
+async function requireAnotherAdmin(attempt: Attempt, leaving: Membership): Promise<void> {
+  if (!isAdmin(leaving)) return;
+  const all = await attempt.watchAll(admins(leaving.condoId));
+  const successor = all.find(({ id }) => id !== leaving.id);
+  if (!successor) refuse({ reason: 'last_admin', label: leaving.condoName });
+  // Written back so that the commit fails if the successor is leaving at the same moment.
+  attempt.put('memberships', successor);
+}
+
+export async function endMembership(
+  attempt: Attempt,
+  membership: Membership,
+  askAgainAt: Instant | null,
+): Promise<void> {
+  await requireAnotherAdmin(attempt, membership);
+  attempt.put('memberships', { ...membership, status: 'removed', role: 'member', askAgainAt });
+}
+
+export const removeMember: Handler<'removeMember'> = (call, { condoId, userId }) =>
+  administer(call, condoId, async (attempt, condo) => {
+    const [membership] = await attempt.watch(['memberships', memberKey(condoId, userId)]);
+    if (!membership) refuse({ reason: 'not_found' });
+    if (membership.status === 'removed') return;
+    if (membership.status !== 'approved') refuse({ reason: 'not_approved' });
+    await endMembership(attempt, membership, attempt.now + ASK_AGAIN_AFTER);
+    leaveJob(attempt, { kind: 'clear_member', condoId, userId });
+    notify(attempt, condo, { userId, topic: 'removed', params: {}, occasion: attempt.now });
+    logActivity(call, attempt, { condoId, action: 'member_removed', aboutUserId: userId });
+  });
+
+/** Also withdraws a pending request. */
+export const leaveCondominium: Handler<'leaveCondominium'> = (call, { condoId }) =>
+  transact(call, async (attempt) => {
+    const userId = call.caller.id;
+    const [membership] = await attempt.watch(['memberships', memberKey(condoId, userId)]);
+    if (!membership) refuse({ reason: 'not_member' });
+    if (membership.status === 'removed' || membership.status === 'rejected') return;
+    await endMembership(attempt, membership, null);
+    leaveJob(attempt, { kind: 'clear_member', condoId, userId });
+  });
+
+export const setRole: Handler<'setRole'> = (call, { condoId, userId, role }) =>
+  administer(call, condoId, async (attempt, condo) => {
+    const [membership] = await attempt.watch(['memberships', memberKey(condoId, userId)]);
+    if (!membership) refuse({ reason: 'not_found' });
+    if (membership.status !== 'approved') refuse({ reason: 'not_approved' });
+    if (membership.role === role) return;
+    await requireAnotherAdmin(attempt, membership);
+    attempt.put('memberships', { ...membership, role });
+    if (userId !== call.caller.id) {
+      notify(attempt, condo, { userId, topic: `made_${role}`, params: {}, occasion: attempt.now });
+    }
+    const action = role === 'admin' ? 'admin_appointed' : 'admin_stepped_down';
+    logActivity(call, attempt, { condoId, action, aboutUserId: userId });
+  });

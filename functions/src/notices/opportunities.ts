@@ -1,0 +1,65 @@
+import { spansIn } from '@domain/booking/availability';
+import { findBreach } from '@domain/booking/checks';
+import type { Membership } from '@domain/model/people';
+import { afterOpportunity, findOpportunity } from '@domain/notices/opportunities';
+import { lasting } from '@domain/time/intervals';
+import { SLOT_MINUTES } from '@domain/time/units';
+import { dayOf } from '@domain/time/zone';
+
+import { loadCharger, loadSetting } from '../condominiums/load';
+import type { Job } from '../store/documents';
+import { digest } from '../store/ids';
+import { chargerOccupancyFrom, opportunityAudience, runningBlocks } from '../store/queries';
+import { transact, type Work } from '../work/work';
+import { noticeId, notify, type Draft } from './write';
+
+const MEMBERS_PER_COMMIT = 100;
+
+/** Tells members of time freed today that the queue did not take. */
+export async function announceTime(work: Work, job: Job<'announce_time'>): Promise<void> {
+  const { store } = work;
+  const { condoId, chargerId } = job;
+  const [setting, charger] = await Promise.all([
+    loadSetting(work, condoId),
+    loadCharger(work, chargerId),
+  ]);
+  if (!setting || !charger) return;
+  const { now, timeZone, condo } = setting;
+  const spans = spansIn(await store.find(chargerOccupancyFrom(chargerId, dayOf(now, timeZone))));
+  const time = findOpportunity(setting, charger, spans, job);
+  if (!time) return;
+
+  const [candidates, blocks] = await Promise.all([
+    store.find(opportunityAudience(condoId, charger.connector, now)),
+    store.find(runningBlocks(condoId, now)),
+  ]);
+  const wantsToHear = (membership: Membership | null): membership is Membership => {
+    if (!membership || membership.nextOpportunityAt > now) return false;
+    const blockedUntil = blocks.find(({ id }) => id === membership.id)?.until ?? null;
+    const situation = { ...setting, membership, blockedUntil, charger, spans };
+    const couldBook = !findBreach(situation, lasting(time.start, SLOT_MINUTES));
+    return couldBook && digest(membership.userId) !== job.freedBy;
+  };
+  const draftFor = ({ userId }: Membership): Draft => ({
+    userId,
+    refId: chargerId,
+    occasion: job.id,
+    topic: 'opportunity',
+    params: { charger: charger.label, ...time },
+  });
+
+  const audience = candidates.filter(wantsToHear);
+  for (let from = 0; from < audience.length; from += MEMBERS_PER_COMMIT) {
+    const batch = audience.slice(from, from + MEMBERS_PER_COMMIT);
+    await transact(work, async (attempt) => {
+      const members = await attempt.watch(...batch.map(({ id }) => ['memberships', id] as const));
+      const told = await attempt.watch(
+        ...batch.map((member) => ['notifications', noticeId(condoId, draftFor(member))] as const),
+      );
+      for (const member of members.filter((_, index) => !told[index]).filter(wantsToHear)) {
+        attempt.put('memberships', afterOpportunity(member, setting));
+        notify(attempt, condo, draftFor(member));
+      }
+    });
+  }
+}

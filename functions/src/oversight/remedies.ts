@@ -1,0 +1,72 @@
+import { checkedOut } from '@domain/booking/lifecycle';
+import { endBlock, removeStrike } from '@domain/booking/strikes';
+import { memberKey } from '@domain/model/collections';
+import type { Reservation } from '@domain/model/reservations';
+
+import { administer, requireAdmin } from '../calls/access';
+import type { Call, Handler } from '../calls/handler';
+import { notify, notifyDriver, slotOf } from '../notices/write';
+import { refuse } from '../refuse';
+import { currentReservation, openLedger, type Ledger } from '../reservations/ledger';
+import { record } from '../reservations/record';
+import { transact } from '../work/work';
+import { logActivity, logRemedy } from './activity';
+import { problemId } from './problems';
+
+async function remedy(
+  call: Call,
+  reservationId: string,
+  change: (ledger: Ledger, reservation: Reservation) => Promise<void> | void,
+): Promise<void> {
+  const [found] = await call.store.get(['reservations', reservationId]);
+  await requireAdmin(call, found?.condoId ?? refuse({ reason: 'not_found' }));
+  await transact(call, async (attempt) => {
+    const reservation = await currentReservation(attempt, reservationId);
+    await change(await openLedger(attempt, reservation), reservation);
+  });
+}
+
+export const endReservation: Handler<'endReservation'> = (call, { reservationId }) =>
+  remedy(call, reservationId, (ledger, reservation) => {
+    if (reservation.status === 'completed') return;
+    if (reservation.status !== 'active') refuse({ reason: 'not_active' });
+    record(ledger, checkedOut(reservation, ledger.attempt.now, 'admin'));
+    notifyDriver(ledger, { topic: 'ended_by_admin', params: slotOf(ledger) });
+    logRemedy(call, ledger, 'reservation_ended');
+  });
+
+export const excuseNoShow: Handler<'excuseNoShow'> = (call, { reservationId }) =>
+  remedy(call, reservationId, async (ledger, reservation) => {
+    if (reservation.status !== 'no_show') refuse({ reason: 'not_a_no_show' });
+    if (reservation.excused) return;
+    const { attempt, membership, block } = ledger;
+    const left = removeStrike(membership?.strikes ?? [], reservationId, attempt.now);
+    record(ledger, { ...reservation, excused: true }, { strikes: left.strikes });
+    notifyDriver(ledger, { topic: 'no_show_excused', params: slotOf(ledger) });
+    logRemedy(call, ledger, 'no_show_excused');
+
+    if (block && left.blockEndsAt !== null) {
+      attempt.put('blocks', { ...block, until: left.blockEndsAt });
+    } else if (block && block.until > attempt.now) {
+      attempt.remove('blocks', block.id);
+      notifyDriver(ledger, { topic: 'block_lifted', params: {} });
+    }
+
+    const [dispute] = await attempt.watch(['problems', problemId(reservation, 'dispute')]);
+    if (dispute) attempt.put('problems', { ...dispute, status: 'resolved' });
+  });
+
+export const liftBlock: Handler<'liftBlock'> = (call, { condoId, userId }) =>
+  administer(call, condoId, async (attempt, condo) => {
+    const id = memberKey(condoId, userId);
+    const [block, membership] = await attempt.watch(['blocks', id], ['memberships', id]);
+    if (!membership) refuse({ reason: 'not_found' });
+    if (!block || block.until <= attempt.now) return;
+    attempt.remove('blocks', id);
+    attempt.put('memberships', {
+      ...membership,
+      strikes: endBlock(membership.strikes, attempt.now),
+    });
+    notify(attempt, condo, { userId, topic: 'block_lifted', params: {}, occasion: block.until });
+    logActivity(call, attempt, { condoId, action: 'block_lifted', aboutUserId: userId });
+  });

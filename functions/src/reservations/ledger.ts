@@ -1,0 +1,131 @@
+import { spansIn } from '@domain/booking/availability';
+import { findBreach, leavingOut, type Purpose, type Situation } from '@domain/booking/checks';
+import { spanOf, withOverstay } from '@domain/booking/lifecycle';
+import type { Condominium, Rules, SitedCharger } from '@domain/model/building';
+import { memberKey, occupancyKey } from '@domain/model/collections';
+import type { Block, Membership } from '@domain/model/people';
+import type { Occupancy, Reservation } from '@domain/model/reservations';
+import { overlaps, type Interval } from '@domain/time/intervals';
+import { DAY } from '@domain/time/units';
+import { dayInterval, daysTouched } from '@domain/time/zone';
+
+import type { Call } from '../calls/handler';
+import { refuse, refuseIf } from '../refuse';
+import type { Attempt } from '../store/attempt';
+import { settleFirst } from './overdue';
+
+/** Whose reservation it is, and where and when it is to be. */
+export type Placement = Pick<Reservation, 'id' | 'condoId' | 'userId' | 'chargerId'> & Interval;
+
+/** Everything that a change to one reservation depends on, as one attempt sees it. */
+export interface Ledger {
+  attempt: Attempt;
+  placement: Placement;
+  condo: Condominium;
+  rules: Rules;
+  charger: SitedCharger;
+  block: Block | null;
+  /** Null for an outsider, and for the reservations of a deleted account. */
+  membership: Membership | null;
+  /** The reservation as it is stored. */
+  stored: Reservation | null;
+  /** Occupancy of every day that the reservation touches, before and after the change. */
+  days: Occupancy[];
+}
+
+function emptyDays({ id: condoId, timeZone }: Condominium, placements: Placement[]): Occupancy[] {
+  const days = placements.flatMap(({ chargerId, ...slot }) =>
+    daysTouched(withOverstay(slot), timeZone).map((day) => ({
+      id: occupancyKey(chargerId, day),
+      condoId,
+      chargerId,
+      day,
+      spans: [],
+      stays: [],
+      expiresAt: dayInterval(day, timeZone).end + 30 * DAY,
+    })),
+  );
+  return [...new Map(days.map((day) => [day.id, day])).values()];
+}
+
+/** `previous` is where the reservation is now, if the change moves it. */
+export async function openLedger(
+  attempt: Attempt,
+  placement: Placement,
+  previous: Placement = placement,
+): Promise<Ledger> {
+  const { id, condoId, userId, chargerId } = placement;
+  const membershipKey = ['memberships', memberKey(condoId, userId)] as const;
+  const [condo, rules, charger, block] = await attempt.lock(
+    ['condominiums', condoId],
+    ['rules', condoId],
+    ['chargers', chargerId],
+    ['blocks', memberKey(condoId, userId)],
+  );
+  if (!condo || !rules || charger?.condoId !== condoId) {
+    // An outsider does not learn which ids exist.
+    const [membership] = await attempt.watch(membershipKey);
+    refuse({ reason: membership?.status === 'approved' ? 'not_found' : 'not_member' });
+  }
+
+  const blanks = emptyDays(condo, [previous, placement]);
+  const [[station], [stored, membership, ...days]] = await Promise.all([
+    attempt.lock(['stations', charger.stationId]),
+    attempt.watch(
+      ['reservations', id],
+      membershipKey,
+      ...blanks.map((day) => ['occupancy', day.id] as const),
+    ),
+  ]);
+
+  return {
+    attempt,
+    placement,
+    condo,
+    rules,
+    charger: { ...charger, station: station ?? refuse({ reason: 'not_found' }) },
+    block,
+    membership,
+    stored,
+    days: blanks.map((blank, index) => days[index] ?? blank),
+  };
+}
+
+export const chargerDays = ({ days, charger }: Ledger): Occupancy[] =>
+  days.filter((day) => day.chargerId === charger.id);
+
+/** Refuses the ledger's placement unless it passes every check for that purpose. */
+export function enforceRules(ledger: Ledger, purpose: Purpose): void {
+  const { attempt, placement, condo, rules, charger, block } = ledger;
+  const membership = ledger.membership ?? refuse({ reason: 'not_member' });
+  const spans = spansIn(chargerDays(ledger));
+  const situation: Situation = {
+    now: attempt.now,
+    timeZone: condo.timeZone,
+    blockedUntil: block?.until ?? null,
+    rules,
+    membership,
+    charger,
+    spans,
+  };
+  refuseIf(findBreach(leavingOut(situation, placement.id), placement, purpose));
+  // The checks look past what is overdue, but settling it may bring a block or a queue offer.
+  const inTheWay = spans.filter((span) => overlaps(span, placement));
+  settleFirst([...membership.holds, ...inTheWay], attempt.now);
+}
+
+/** The reservation in the state that it is due to be in. */
+export async function currentReservation(attempt: Attempt, id: string): Promise<Reservation> {
+  const [reservation] = await attempt.watch(['reservations', id]);
+  if (!reservation) refuse({ reason: 'not_found' });
+  settleFirst([spanOf(reservation)], attempt.now);
+  return reservation;
+}
+
+/** The caller's own reservation, once it is really theirs: an offer has to be accepted first. */
+export async function ownReservation(call: Call, attempt: Attempt, id: string) {
+  const [found] = await attempt.watch(['reservations', id]);
+  if (found && found.userId !== call.caller.id) refuse({ reason: 'not_yours' });
+  const reservation = await currentReservation(attempt, id);
+  return reservation.provisional ? refuse({ reason: 'offer_pending' }) : reservation;
+}

@@ -1,0 +1,9 @@
+import type { Log } from '../server';
+import { codeOf } from './work';
+
+/** Logs where a failure happened, but not its message, which can quote an address. */
+export function logFailure(log: Log, event: string, details: object, error: unknown): void {
+  const lines = String((error as Partial<Error> | undefined)?.stack).split('\n');
+  const frames = lines.filter((line) => /^\s+at /.test(line)).map((line) => line.trim());
+  log.error(event, { ...details, code: codeOf(error), frames });
+}
