@@ -1,11 +1,11 @@
 // Free time is open hours minus what is taken. The grid, proposals and the queue all start here.
+import { inService } from './chargers';
+import { MIN_CHECK_IN_TIME, checkInDeadline } from './lifecycle';
 import type { RuleValues, SitedCharger } from '../model/building';
 import type { Occupancy, Span } from '../model/reservations';
 import { lasting, subtract, totalMinutes, type Interval } from '../time/intervals';
 import { DAY, MINUTE, SLOT, ceilToSlot, floorToSlot, type Instant } from '../time/units';
 import { dailyHours } from '../time/zone';
-import { inService } from './chargers';
-import { MIN_CHECK_IN_TIME, checkInDeadline } from './lifecycle';
 
 /** A condominium's rules and clock at one moment. */
 export interface Setting {

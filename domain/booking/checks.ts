@@ -1,4 +1,7 @@
 // The booking rules, one named check each. The server's transaction and the app's sheets run these.
+import { horizon, openHours, startsInTime, withinDaytimeCap, type Setting } from './availability';
+import { inService } from './chargers';
+import { checkInOpensAt, dueStatus, stillLive } from './lifecycle';
 import type { Refusal } from '../contract/refusals';
 import type { SitedCharger } from '../model/building';
 import type { Membership } from '../model/people';
@@ -6,9 +9,6 @@ import type { Span } from '../model/reservations';
 import { minutesOf, overlaps, totalMinutes, type Interval } from '../time/intervals';
 import { floorToSlot, type Day, type Instant } from '../time/units';
 import { dayOf } from '../time/zone';
-import { horizon, openHours, startsInTime, withinDaytimeCap, type Setting } from './availability';
-import { inService } from './chargers';
-import { checkInOpensAt, dueStatus, stillLive } from './lifecycle';
 
 /** A member's position in a condominium. */
 export interface Standing extends Setting {

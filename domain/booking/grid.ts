@@ -1,8 +1,10 @@
-import type { SitedCharger } from '../model/building';
-import { byStart, clip, subtract, type Interval } from '../time/intervals';
-import { ceilToSlot, floorToSlot } from '../time/units';
-import { freeRanges, openHours, type Setting } from './availability';
+import { freeRanges, horizon, openHours, type Setting } from './availability';
 import { inService } from './chargers';
+import { isOverstaying, stillLive } from './lifecycle';
+import type { SitedCharger } from '../model/building';
+import type { Span } from '../model/reservations';
+import { byStart, clip, holdsInstant, subtract, type Interval } from '../time/intervals';
+import { HOUR, SLOT, ceilToSlot, floorToSlot, nextBoundary } from '../time/units';
 
 export type RunState =
   | { state: 'free' }
@@ -56,4 +58,45 @@ export function runsOf(
   return clip(layers, window)
     .reduce<Run[]>((runs, layer) => [...runs, ...subtract([layer], runs)], [])
     .sort(byStart);
+}
+
+/** The free runs that a tap may book: from the next boundary, and starting within the horizon. */
+export const bookableRuns = (setting: Setting, runs: readonly Run[]): Run[] =>
+  clip(runs, { start: nextBoundary(setting.now), end: Infinity }).filter(
+    (run) => run.state === 'free' && run.start <= horizon(setting),
+  );
+
+export type ChargerNow = 'free' | 'reserved' | 'inUse' | 'stillOccupied' | 'closed' | 'inactive';
+
+export function chargerNow(
+  setting: Setting,
+  charger: SitedCharger,
+  spans: readonly Span[],
+): ChargerNow {
+  const { now } = setting;
+  const live = stillLive(spans, now);
+  if (live.some((span) => isOverstaying(span, now))) return 'stillOccupied';
+  if (live.some((span) => span.status === 'active')) return 'inUse';
+  if (!inService(charger)) return 'inactive';
+  if (live.some((span) => holdsInstant(span, now))) return 'reserved';
+  const runningCell = { start: floorToSlot(now), end: floorToSlot(now) + SLOT };
+  return freeRanges(openHours(setting, runningCell), charger, []).length > 0 ? 'free' : 'closed';
+}
+
+/** When no charger is free within this time, the queue is offered. */
+export const comingHour = ({ now }: Setting): Interval => ({
+  start: nextBoundary(now),
+  end: now + HOUR,
+});
+
+export function isAnyFreeSoon(
+  setting: Setting,
+  chargers: readonly SitedCharger[],
+  spans: ReadonlyMap<string, readonly Span[]>,
+): boolean {
+  const open = openHours(setting, comingHour(setting));
+  return chargers.some(
+    (charger) =>
+      freeRanges(open, charger, stillLive(spans.get(charger.id) ?? [], setting.now)).length > 0,
+  );
 }

@@ -1,8 +1,3 @@
-import type { Refusal } from '../contract/refusals';
-import type { SitedCharger } from '../model/building';
-import type { QueueEntry, Timing } from '../model/reservations';
-import { clip, overlaps, type Interval } from '../time/intervals';
-import { MINUTE, floorToSlot, type Instant } from '../time/units';
 import {
   freeRanges,
   horizon,
@@ -15,6 +10,11 @@ import {
 import type { Standing } from './checks';
 import { MIN_CHECK_IN_TIME, checkInDeadline } from './lifecycle';
 import { findWishBreach, searchWindow, type Wish } from './proposals';
+import type { Refusal } from '../contract/refusals';
+import type { SitedCharger } from '../model/building';
+import type { QueueEntry, Timing } from '../model/reservations';
+import { clip, overlaps, type Interval } from '../time/intervals';
+import { MINUTE, floorToSlot, type Instant } from '../time/units';
 
 /** An offer's countdown is cut short to fit a brief slot, but never below this. */
 const MIN_ANSWER_TIME = 5 * MINUTE;

@@ -1,8 +1,8 @@
+import type { CallableName } from './requests';
 import type { Proposal } from '../booking/proposals';
 import type { DemandProfile } from '../reports/demand';
 import type { UsageReport } from '../reports/usage';
 import type { Instant } from '../time/units';
-import type { CallableName } from './requests';
 
 interface Replies {
   serverTime: { now: Instant };

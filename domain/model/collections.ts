@@ -1,5 +1,3 @@
-import type { Notice } from '../notices/topics';
-import type { Day } from '../time/units';
 import type {
   Activity,
   Charger,
@@ -12,6 +10,8 @@ import type {
 } from './building';
 import type { Block, Membership, User } from './people';
 import type { Occupancy, QueueEntry, Reservation } from './reservations';
+import type { Notice } from '../notices/topics';
+import type { Day } from '../time/units';
 
 /** The collections that the app can read, and what each holds. */
 export interface Documents {

@@ -1,6 +1,6 @@
-import { DAY, type Day, type Instant } from '../time/units';
 import type { Connector } from './building';
 import type { Span } from './reservations';
+import { DAY, type Day, type Instant } from '../time/units';
 
 export const LANGUAGES = ['en', 'pt'] as const;
 export type Language = (typeof LANGUAGES)[number];

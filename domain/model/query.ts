@@ -10,6 +10,4 @@ export interface QueryOf<Collections, C extends keyof Collections> {
   where: readonly Filter<Collections[C]>[];
   orderBy?: readonly [field: keyof Collections[C] & string, direction: 'asc' | 'desc'];
   limit?: number;
-  /** The last document of the page before: its value in the `orderBy` field, and its id. */
-  after?: readonly [value: unknown, id: string];
 }

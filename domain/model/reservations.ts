@@ -1,6 +1,6 @@
+import type { Connector } from './building';
 import type { Interval } from '../time/intervals';
 import type { Day, Instant } from '../time/units';
-import type { Connector } from './building';
 
 export const RESERVATION_STATUSES = [
   'booked',

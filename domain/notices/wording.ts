@@ -1,5 +1,5 @@
-import type { Instant } from '../time/units';
 import type { SlotParams, Topic, TopicParams } from './topics';
+import type { Instant } from '../time/units';
 
 export interface NoticeText {
   title: string;

@@ -2,8 +2,7 @@ import { maxKwh } from '../booking/chargers';
 import type { Charger } from '../model/building';
 import type { Membership } from '../model/people';
 import type { Reservation } from '../model/reservations';
-import { minutesOf, type Interval } from '../time/intervals';
-import { instantAt, shiftDay } from '../time/zone';
+import { minutesOf } from '../time/intervals';
 import { compareLabels, fold } from '../typing';
 
 export interface Usage {
@@ -42,15 +41,6 @@ const add = <T extends Usage>(sum: T, usage: Usage): T => ({
   enteredKwh: sum.enteredKwh + usage.enteredKwh,
   estimatedKwh: sum.estimatedKwh + usage.estimatedKwh,
   noShows: sum.noShows + usage.noShows,
-});
-
-/** `month` is `YYYY-MM`. */
-export const shiftMonth = (month: string, step: 1 | -1): string =>
-  shiftDay(`${month}-15`, step * 30).slice(0, 7);
-
-export const monthInterval = (month: string, timeZone: string): Interval => ({
-  start: instantAt(`${month}-01`, '00:00', timeZone),
-  end: instantAt(`${shiftMonth(month, 1)}-01`, '00:00', timeZone),
 });
 
 function usageOf(reservation: Reservation, charger: Charger | undefined): Usage | null {

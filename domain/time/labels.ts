@@ -3,9 +3,9 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
-import type { Language } from '../model/people';
 import { MINUTE, type Day, type Instant } from './units';
 import { clockOf, dayOf, instantsAt, offsetAt } from './zone';
+import type { Language } from '../model/people';
 
 const LOCALES = { en: enGB, pt: ptBR };
 

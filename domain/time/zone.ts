@@ -91,6 +91,15 @@ export const dayInterval = (day: Day, timeZone: string): Interval => ({
   end: instantAt(shiftDay(day, 1), '00:00', timeZone),
 });
 
+/** `month` is `YYYY-MM`. */
+export const shiftMonth = (month: string, step: 1 | -1): string =>
+  shiftDay(`${month}-15`, step * 30).slice(0, 7);
+
+export const monthInterval = (month: string, timeZone: string): Interval => ({
+  start: instantAt(`${month}-01`, '00:00', timeZone),
+  end: instantAt(`${shiftMonth(month, 1)}-01`, '00:00', timeZone),
+});
+
 export function daysTouched({ start, end }: Interval, timeZone: string): Day[] {
   const last = dayOf(end - 1, timeZone);
   const days: Day[] = [];

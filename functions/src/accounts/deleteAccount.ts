@@ -2,11 +2,11 @@ import { isCurrentSession } from '../calls/access';
 import type { Handler, Visit } from '../calls/handler';
 import { endMembership } from '../members/roster';
 import { refuse } from '../refuse';
+import { eraseAccount } from './erase';
+import { erasureJobId } from './profile';
 import { keyedDigest } from '../store/ids';
 import { having } from '../store/queries';
 import { leaveJob, transact } from '../work/work';
-import { eraseAccount } from './erase';
-import { erasureJobId } from './profile';
 
 /** Needs no profile, so that an interrupted deletion can be asked for again. */
 export const deleteAccount: Handler<'deleteAccount', Visit> = async (visit) => {

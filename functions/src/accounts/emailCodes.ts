@@ -2,13 +2,13 @@ import type { Refusal } from '@domain/contract/refusals';
 import { MINUTE } from '@domain/time/units';
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_MINUTES, EMAIL_CODE_PAUSE } from '@domain/typing';
 
+import { allow, throttled } from './throttle';
 import type { Handler, Visit } from '../calls/handler';
 import { codeMail } from '../mail/messages';
 import { refuse, refuseIf } from '../refuse';
 import { keyedDigest, randomCode } from '../store/ids';
 import { logFailure } from '../work/failures';
 import { transact } from '../work/work';
-import { allow, throttled } from './throttle';
 
 const TRIES_PER_CODE = 5;
 

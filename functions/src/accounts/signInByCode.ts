@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { SECOND } from '@domain/time/units';
 
+import { redeemCode } from './emailCodes';
+import { blankProfile, unlessMissing } from './profile';
 import { isCurrentSession } from '../calls/access';
 import type { Handler, Visit } from '../calls/handler';
 import { having } from '../store/queries';
 import { transact } from '../work/work';
-import { redeemCode } from './emailCodes';
-import { blankProfile, unlessMissing } from './profile';
 
 export const verifyEmailCode: Handler<'verifyEmailCode', Visit> = async (visit, request) => {
   const { auth, store, token } = visit;

@@ -3,9 +3,9 @@ import { memberKey } from '@domain/model/collections';
 import type { Membership, User } from '@domain/model/people';
 
 import { refuse } from '../refuse';
+import type { Call, Token } from './handler';
 import type { Attempt } from '../store/attempt';
 import { transact } from '../work/work';
-import type { Call, Token } from './handler';
 
 /** The sign-in by code that set the cut-off may fall in the same second. firestore.rules agrees. */
 export const isCurrentSession = (token: Token, { sessionCutoff }: User): boolean =>

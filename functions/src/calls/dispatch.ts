@@ -6,9 +6,9 @@ import { requests, type CallableName, type ParsedRequest } from '@domain/contrac
 
 import { refuse } from '../refuse';
 import type { Server } from '../server';
-import { perform } from '../work/perform';
 import type { Origin } from './handler';
 import { handlers } from './handlers';
+import { perform } from '../work/perform';
 
 const OPEN_TO_ALL: CallableName[] = ['serverTime', 'requestEmailCode', 'verifyEmailCode'];
 

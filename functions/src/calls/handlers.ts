@@ -1,5 +1,7 @@
 import type { CallableName } from '@domain/contract/requests';
 
+import { isCurrentSession } from './access';
+import type { Call, Handler, Visit } from './handler';
 import { deleteAccount } from '../accounts/deleteAccount';
 import { registerDevice, unregisterDevice } from '../accounts/devices';
 import { requestEmailCode } from '../accounts/emailCodes';
@@ -17,8 +19,8 @@ import { leaveCondominium, removeMember, setRole } from '../members/roster';
 import { reportProblem, resolveProblem } from '../oversight/problems';
 import { endReservation, excuseNoShow, liftBlock } from '../oversight/remedies';
 import { demandProfile, usageReport } from '../oversight/reports';
-import { joinQueue } from '../queue/joining';
 import { acceptOffer, declineOffer, leaveQueue } from '../queue/answers';
+import { joinQueue } from '../queue/joining';
 import { refuse } from '../refuse';
 import { bookAndCheckIn, checkIn, checkOut, moveReservation } from '../reservations/atCharger';
 import {
@@ -28,8 +30,6 @@ import {
   extendReservation,
 } from '../reservations/booking';
 import { smartProposals } from '../reservations/proposals';
-import { isCurrentSession } from './access';
-import type { Call, Handler, Visit } from './handler';
 
 function withProfile<Request, Reply>(handle: (call: Call, request: Request) => Promise<Reply>) {
   return async (visit: Visit, request: Request): Promise<Reply> => {

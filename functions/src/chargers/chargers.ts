@@ -2,6 +2,7 @@ import { LIMITS } from '@domain/contract/fields';
 import type { Charger } from '@domain/model/building';
 import { CHARGER_CODE_LENGTH } from '@domain/typing';
 
+import { changeOf, offerNewTime, refuseIfForeign } from './service';
 import { administer } from '../calls/access';
 import type { Call, Handler } from '../calls/handler';
 import { logActivity } from '../oversight/activity';
@@ -10,7 +11,6 @@ import type { Attempt } from '../store/attempt';
 import { randomCode } from '../store/ids';
 import { having } from '../store/queries';
 import { leaveJob } from '../work/work';
-import { changeOf, offerNewTime, refuseIfForeign } from './service';
 
 type ChargerFields = Omit<Charger, 'closures'>;
 

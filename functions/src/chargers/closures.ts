@@ -2,13 +2,13 @@ import { LIMITS } from '@domain/contract/fields';
 import { byStart } from '@domain/time/intervals';
 import { DAY } from '@domain/time/units';
 
+import { ownCharger } from './chargers';
+import { offerNewTime } from './service';
 import { administer } from '../calls/access';
 import type { Handler } from '../calls/handler';
 import { logActivity } from '../oversight/activity';
 import { refuse } from '../refuse';
 import { leaveJob } from '../work/work';
-import { ownCharger } from './chargers';
-import { offerNewTime } from './service';
 
 export const closeCharger: Handler<'closeCharger'> = (call, request) =>
   administer(call, request.condoId, async (attempt) => {

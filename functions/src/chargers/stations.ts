@@ -4,9 +4,9 @@ import { administer } from '../calls/access';
 import type { Handler } from '../calls/handler';
 import { logActivity } from '../oversight/activity';
 import { refuse } from '../refuse';
+import { changeOf, offerNewTime, refuseIfForeign } from './service';
 import { having } from '../store/queries';
 import { leaveJob } from '../work/work';
-import { changeOf, offerNewTime, refuseIfForeign } from './service';
 
 export const saveStation: Handler<'saveStation'> = (call, { stationId: id, ...station }) =>
   administer(call, station.condoId, async (attempt) => {

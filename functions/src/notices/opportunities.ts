@@ -6,12 +6,12 @@ import { lasting } from '@domain/time/intervals';
 import { SLOT_MINUTES } from '@domain/time/units';
 import { dayOf } from '@domain/time/zone';
 
+import { noticeId, notify, type Draft } from './write';
 import { loadCharger, loadSetting } from '../condominiums/load';
 import type { Job } from '../store/documents';
 import { digest } from '../store/ids';
 import { chargerOccupancyFrom, opportunityAudience, runningBlocks } from '../store/queries';
 import { transact, type Work } from '../work/work';
-import { noticeId, notify, type Draft } from './write';
 
 const MEMBERS_PER_COMMIT = 100;
 

@@ -8,10 +8,10 @@ import { administer } from '../calls/access';
 import type { Handler } from '../calls/handler';
 import { noticeId, notify, notifyAdmins, type Draft } from '../notices/write';
 import { refuse } from '../refuse';
+import { logActivity } from './activity';
 import { chargerDays, openLedger, ownReservation, type Ledger } from '../reservations/ledger';
 import { digest } from '../store/ids';
 import { transact } from '../work/work';
-import { logActivity } from './activity';
 
 /** One report of each kind per reservation and charger, so that sending it twice is harmless. */
 export const problemId = ({ id, chargerId }: Reservation, kind: ProblemKind): string =>

@@ -7,11 +7,11 @@ import { administer, requireAdmin } from '../calls/access';
 import type { Call, Handler } from '../calls/handler';
 import { notify, notifyDriver, slotOf } from '../notices/write';
 import { refuse } from '../refuse';
+import { logActivity, logRemedy } from './activity';
+import { problemId } from './problems';
 import { currentReservation, openLedger, type Ledger } from '../reservations/ledger';
 import { record } from '../reservations/record';
 import { transact } from '../work/work';
-import { logActivity, logRemedy } from './activity';
-import { problemId } from './problems';
 
 async function remedy(
   call: Call,

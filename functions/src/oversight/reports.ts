@@ -2,8 +2,9 @@ import { inService } from '@domain/booking/chargers';
 import { asDue } from '@domain/booking/lifecycle';
 import { memberKey } from '@domain/model/collections';
 import { demandWindow, profileDemand } from '@domain/reports/demand';
-import { monthInterval, sumUsage } from '@domain/reports/usage';
+import { sumUsage } from '@domain/reports/usage';
 import { DAY } from '@domain/time/units';
+import { monthInterval } from '@domain/time/zone';
 
 import { requireAdmin } from '../calls/access';
 import type { Call, Handler } from '../calls/handler';

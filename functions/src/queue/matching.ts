@@ -2,8 +2,8 @@ import { spansIn } from '@domain/booking/availability';
 import { hasConnector } from '@domain/booking/chargers';
 import { isOverstaying, withOverstay } from '@domain/booking/lifecycle';
 import { gapsAround, offerDeadlines, slotToOffer } from '@domain/booking/queue';
-import { worthAnnouncing } from '@domain/notices/opportunities';
 import type { QueueEntry } from '@domain/model/reservations';
+import { worthAnnouncing } from '@domain/notices/opportunities';
 import { overlaps, type Interval } from '@domain/time/intervals';
 import { SECOND } from '@domain/time/units';
 import { dayOf } from '@domain/time/zone';
@@ -11,13 +11,13 @@ import { dayOf } from '@domain/time/zone';
 import { loadCharger, loadSetting } from '../condominiums/load';
 import { notify, slotOf } from '../notices/write';
 import { Refused } from '../refuse';
+import { putEntry } from './entries';
 import { enforceRules, openLedger } from '../reservations/ledger';
 import { draft, record } from '../reservations/record';
 import type { FreedTime, Job } from '../store/documents';
 import { digest } from '../store/ids';
 import { chargerOccupancyFrom, waitingEntries } from '../store/queries';
 import { transact, type Work } from '../work/work';
-import { putEntry } from './entries';
 
 const RECHECK_OCCUPIED_AFTER = 30 * SECOND;
 

@@ -7,10 +7,10 @@ import type { Instant } from '@domain/time/units';
 import type { Call, Handler } from '../calls/handler';
 import { chargerIdForCode, identifyCharger } from '../chargers/codes';
 import { refuse } from '../refuse';
-import { digest } from '../store/ids';
-import { transact } from '../work/work';
 import { enforceRules, openLedger, ownReservation, type Ledger } from './ledger';
 import { draft, record } from './record';
+import { digest } from '../store/ids';
+import { transact } from '../work/work';
 
 function recordArrival(ledger: Ledger, reservation: Reservation, changes?: Partial<Membership>) {
   const { attempt, charger } = ledger;

@@ -2,15 +2,15 @@ import { purposeOfEdit } from '@domain/booking/checks';
 import { checkInDeadline, isLive } from '@domain/booking/lifecycle';
 import { lasting } from '@domain/time/intervals';
 
+import { cancel } from './cancel';
+import { currentReservation, enforceRules, openLedger, ownReservation } from './ledger';
+import { draft, record } from './record';
 import { requireAdmin } from '../calls/access';
 import type { Handler } from '../calls/handler';
 import { logRemedy } from '../oversight/activity';
 import { refuse } from '../refuse';
 import { digest } from '../store/ids';
 import { transact } from '../work/work';
-import { cancel } from './cancel';
-import { currentReservation, enforceRules, openLedger, ownReservation } from './ledger';
-import { draft, record } from './record';
 
 export const createReservation: Handler<'createReservation'> = (call, request) =>
   transact(call, async (attempt) => {

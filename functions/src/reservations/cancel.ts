@@ -1,9 +1,9 @@
 import type { EndCause, QueueEntry } from '@domain/model/reservations';
 
-import { notifyDriver, slotOf } from '../notices/write';
-import { withdrawOffer } from '../queue/entries';
 import type { Ledger } from './ledger';
 import { record } from './record';
+import { notifyDriver, slotOf } from '../notices/write';
+import { withdrawOffer } from '../queue/entries';
 
 type CancelCause = Exclude<EndCause, 'timeout'>;
 

@@ -7,12 +7,12 @@ import { stillLive } from '@domain/booking/lifecycle';
 import { memberKey } from '@domain/model/collections';
 import { overlaps } from '@domain/time/intervals';
 
+import { cancel } from './cancel';
+import { openLedger, type Ledger } from './ledger';
 import { dropEntry } from '../queue/entries';
 import type { Job } from '../store/documents';
 import { bookedOnCharger } from '../store/queries';
 import { transact, type Work } from '../work/work';
-import { cancel } from './cancel';
-import { openLedger, type Ledger } from './ledger';
 
 /** Runs `change` on the reservation's ledger, if the reservation still exists. */
 export const amend = (work: Work, id: string, change: (ledger: Ledger) => Promise<void> | void) =>

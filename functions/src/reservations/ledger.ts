@@ -11,8 +11,8 @@ import { dayInterval, daysTouched } from '@domain/time/zone';
 
 import type { Call } from '../calls/handler';
 import { refuse, refuseIf } from '../refuse';
-import type { Attempt } from '../store/attempt';
 import { settleFirst } from './overdue';
+import type { Attempt } from '../store/attempt';
 
 /** Whose reservation it is, and where and when it is to be. */
 export type Placement = Pick<Reservation, 'id' | 'condoId' | 'userId' | 'chargerId'> & Interval;

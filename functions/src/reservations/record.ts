@@ -16,9 +16,9 @@ import { byStart, clip, subtract, type Interval } from '@domain/time/intervals';
 import { DAY, floorToSlot, nextBoundary, type Instant } from '@domain/time/units';
 import { daysTouched } from '@domain/time/zone';
 
+import type { Ledger } from './ledger';
 import { digest } from '../store/ids';
 import { leaveJob } from '../work/work';
-import type { Ledger } from './ledger';
 
 /** A new reservation at the ledger's placement. */
 export function draft(ledger: Ledger, source: Reservation['source']): Reservation {

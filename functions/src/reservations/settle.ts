@@ -11,12 +11,12 @@ import { addStrike } from '@domain/booking/strikes';
 import type { Reservation } from '@domain/model/reservations';
 import { byStart, overlaps } from '@domain/time/intervals';
 
-import { notify, notifyDriver, slotOf } from '../notices/write';
-import { withdrawOffer } from '../queue/entries';
-import { transact, type Work } from '../work/work';
 import { chargerDays, openLedger, type Ledger } from './ledger';
 import { settleFirst } from './overdue';
 import { record } from './record';
+import { notify, notifyDriver, slotOf } from '../notices/write';
+import { withdrawOffer } from '../queue/entries';
+import { transact, type Work } from '../work/work';
 
 async function warnNextDriver(ledger: Ledger, overstayed: Reservation): Promise<void> {
   const { attempt, condo, charger } = ledger;

@@ -56,7 +56,10 @@ export interface Stored extends Documents {
 
 export type Collection = keyof Stored;
 export type Key<C extends Collection = Collection> = readonly [collection: C, id: string];
-export type Query<C extends Collection> = QueryOf<Stored, C>;
+export type Query<C extends Collection> = QueryOf<Stored, C> & {
+  /** The last document of the page before: its value in the `orderBy` field, and its id. */
+  after?: readonly [value: unknown, id: string];
+};
 export type Found<Keys extends readonly Key[]> = {
   -readonly [I in keyof Keys]: Stored[Keys[I][0]] | null;
 };

@@ -5,13 +5,13 @@ import { announceTime } from '../notices/opportunities';
 import { offerTime } from '../queue/matching';
 import { renumberQueue } from '../queue/positions';
 import { refuse } from '../refuse';
+import { logFailure } from './failures';
+import type { Work } from './work';
 import { clearChargers, clearMember } from '../reservations/clearing';
 import { Overdue } from '../reservations/overdue';
 import { settle } from '../reservations/settle';
 import type { Server } from '../server';
 import type { Job, Tasks } from '../store/documents';
-import { logFailure } from './failures';
-import type { Work } from './work';
 
 const MAX_SETTLING_ROUNDS = 25;
 

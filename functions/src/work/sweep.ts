@@ -3,10 +3,10 @@ import pMap from 'p-map';
 import { expireEntry } from '../queue/entries';
 import { settle } from '../reservations/settle';
 import type { Server } from '../server';
-import type { Query, Stored } from '../store/documents';
-import { due, type Timed } from '../store/queries';
 import { logFailure } from './failures';
 import { perform, runJob } from './perform';
+import type { Query, Stored } from '../store/documents';
+import { due, type Timed } from '../store/queries';
 
 const PAGE_SIZE = 500;
 const LANES_AT_ONCE = 16;
