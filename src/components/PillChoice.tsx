@@ -1,0 +1,65 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { space } from '@/theme';
+
+import { Pill } from './Pill';
+
+export interface Option<T> {
+  value: T;
+  label: string;
+}
+
+export interface ChoiceProps<T> {
+  /** What is being chosen, for screen readers. */
+  label: string;
+  options: readonly Option<T>[];
+  value: T;
+  onChange(value: T): void;
+}
+
+interface PillChoiceProps<T> extends ChoiceProps<T> {
+  /** `scroll` runs to the screen's edges and suits long lists. `spread` fills the line. */
+  layout?: 'wrap' | 'spread' | 'scroll';
+}
+
+export function PillChoice<T>({ label, options, value, onChange, layout }: PillChoiceProps<T>) {
+  const pillFor = (option: Option<T>) => (
+    <Pill
+      key={String(option.value)}
+      label={option.label}
+      selected={option.value === value}
+      onPress={() => onChange(option.value)}
+      style={layout === 'spread' && styles.spread}
+    />
+  );
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={layout === 'scroll' ? styles.bleed : styles.wrap}
+    >
+      {layout === 'scroll' ? (
+        <FlatList
+          horizontal
+          data={options}
+          keyExtractor={(option) => String(option.value)}
+          renderItem={({ item }) => pillFor(item)}
+          initialNumToRender={5}
+          windowSize={3}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrolled}
+        />
+      ) : (
+        options.map(pillFor)
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  spread: { flexGrow: 1 },
+  bleed: { marginHorizontal: -space[4] },
+  scrolled: { gap: 6, paddingHorizontal: space[4] },
+});

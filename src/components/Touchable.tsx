@@ -1,0 +1,26 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  /** What a screen reader says. Nothing can be tapped without one. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Touchable({ label, role = 'button', style, ...pressable }: TouchableProps) {
+  return (
+    <Pressable
+      {...pressable}
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });

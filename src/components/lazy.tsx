@@ -1,0 +1,25 @@
+import { createElement, use, type ComponentType, type FunctionComponent } from 'react';
+
+type PropsOf<Component> = Component extends ComponentType<infer Props> ? Props : never;
+
+/**
+ * A module that stays out of the first bundle. Unlike with `React.lazy`, its components do not
+ * suspend once it has been preloaded.
+ */
+export function lazyModule<Module>(load: () => Promise<Module>) {
+  let loaded: Module | undefined;
+  let loading: Promise<Module> | undefined;
+  const start = () => (loading ??= load().then((module) => (loaded = module)));
+
+  return {
+    /** A failure is forgotten, so that the screen that needs the module asks for it again. */
+    preload: () => void start().catch(() => (loading = undefined)),
+
+    component<Name extends keyof Module>(name: Name): FunctionComponent<PropsOf<Module[Name]>> {
+      return function Lazy(props) {
+        const module = loaded ?? use(start());
+        return createElement(module[name] as ComponentType<object>, props as object);
+      };
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type * as english from '../en/auth';
+
+export const auth: typeof english.auth = {};

@@ -1,0 +1,3 @@
+import type * as english from '../en/inbox';
+
+export const inbox: typeof english.inbox = {};

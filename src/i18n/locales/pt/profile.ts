@@ -1,0 +1,3 @@
+import type * as english from '../en/profile';
+
+export const profile: typeof english.profile = {};

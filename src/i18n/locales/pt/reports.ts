@@ -1,0 +1,3 @@
+import type * as english from '../en/reports';
+
+export const reports: typeof english.reports = {};

@@ -1,0 +1,3 @@
+import type * as english from '../en/reservations';
+
+export const reservations: typeof english.reservations = {};

@@ -1,0 +1,3 @@
+import type * as english from '../en/smart';
+
+export const smart: typeof english.smart = {};
