@@ -1,0 +1,3 @@
+export function InviteLinks(_: { canJoin: boolean }) {
+  return null;
+}

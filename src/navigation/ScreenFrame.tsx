@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Suspense, type PropsWithChildren } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { Launch } from '@/screens/shared/Launch';
+
+/** Waits for a screen's code, and keeps a covered screen out of a browser's tab order. */
+export function ScreenFrame({ children }: PropsWithChildren) {
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View style={isHidden ? styles.hidden : styles.shown}>
+      <Suspense fallback={<Launch />}>{children}</Suspense>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

@@ -1,0 +1,3 @@
+export { InboxScreen } from './inbox/InboxScreen';
+export { AccountScreen } from './profile/AccountScreen';
+export { ProfileTab } from './profile/ProfileTab';

@@ -1,0 +1,12 @@
+export { ActivityScreen } from './activity/ActivityScreen';
+export { ChargerScreen } from './chargers/ChargerScreen';
+export { ChargersScreen } from './chargers/ChargersScreen';
+export { MemberScreen } from './members/MemberScreen';
+export { MembersScreen } from './members/MembersScreen';
+export { OverviewScreen } from './overview/OverviewScreen';
+export { ProblemsScreen } from './problems/ProblemsScreen';
+export { RulesScreen } from './rules/RulesScreen';
+export { ScheduleScreen } from './schedule/ScheduleScreen';
+export { CondominiumDetailsScreen } from './settings/CondominiumDetailsScreen';
+export { SettingsScreen } from './settings/SettingsScreen';
+export { UsageReportScreen } from './usage/UsageReportScreen';

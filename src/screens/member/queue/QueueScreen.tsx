@@ -1,0 +1,5 @@
+import { Screen } from '@/screens/shared/Screen';
+
+export function QueueScreen() {
+  return <Screen title="Queue" />;
+}

@@ -1,0 +1,46 @@
+import { memo } from 'react';
+
+import { DURATION_BOUNDS } from '@domain/rules';
+import { SLOT, type Instant } from '@domain/time/units';
+import { clockOf, dayOf, instantAt } from '@domain/time/zone';
+
+import { Labelled } from '@/components/Labelled';
+import { Stepper } from '@/components/Stepper';
+import { TimePicker } from '@/components/TimePicker';
+import { useWords } from '@/i18n/Words';
+
+interface SlotInputProps {
+  label: string;
+  value: number;
+  min?: number;
+  onChange(value: number): void;
+}
+
+/** An instant: the steps carry it past midnight, and the picker keeps it on its day. */
+export const TimeInput = memo(function TimeInput({ label, value, min, onChange }: SlotInputProps) {
+  const { timeZone } = useWords();
+  const pick = (time: string): Instant => instantAt(dayOf(value, timeZone), time, timeZone);
+  return (
+    <Labelled label={label} half>
+      <Stepper label={label} value={value} step={SLOT} min={min} onChange={onChange}>
+        <TimePicker
+          label={label}
+          value={clockOf(value, timeZone)}
+          onChange={(time) => onChange(pick(time))}
+        />
+      </Stepper>
+    </Labelled>
+  );
+});
+
+/** Minutes. It is not clamped to the rules: a breach is named instead. */
+export const DurationInput = memo(function DurationInput(props: SlotInputProps) {
+  const { format } = useWords();
+  return (
+    <Labelled label={props.label} half>
+      <Stepper {...DURATION_BOUNDS} {...props}>
+        {format.duration(props.value)}
+      </Stepper>
+    </Labelled>
+  );
+});
