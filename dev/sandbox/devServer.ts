@@ -1,0 +1,9 @@
+import type { Server } from '../../functions/src/server';
+import { sweep } from '../../functions/src/work/sweep';
+
+export const DEV_HASH_KEY = 'known-to-every-developer';
+
+export async function sweepUntilIdle(server: Server): Promise<number> {
+  const done = await sweep(server);
+  return done === 0 ? 0 : done + (await sweepUntilIdle(server));
+}
