@@ -1,0 +1,73 @@
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+
+import { App } from '@/App';
+import { enterCondominium } from '@/navigation/enter';
+import { deviceStorage } from '@/services/deviceStorage';
+import { useChoices } from '@/stores/choices';
+import { useSession } from '@/stores/session';
+import { hideToast } from '@/stores/toast';
+
+import { MemoryDatabase } from './MemoryDatabase';
+import {
+  aCharger,
+  aCondominium,
+  aMembership,
+  aStation,
+  aUser,
+  someRules,
+} from '../../support/records';
+import { at } from '../../support/time';
+
+export const settle = (step = () => {}) => act(async () => void step());
+
+export const press = (name: string | RegExp, role = 'button') =>
+  settle(() => fireEvent.press(screen.getByRole(role, { name })));
+
+/**
+ * The whole app, with Ana signed in at Jacaranda Court. `documents` replaces whole collections,
+ * `replies` answers callables by name, and `destination` is a screen to open.
+ */
+export async function launch({
+  now = at('14:20'),
+  userId = 'ana',
+  condoId = 'jacaranda',
+  mode = 'book',
+  documents = {},
+  replies = {},
+  destination = undefined,
+  ...otherServices
+} = {}) {
+  jest.setSystemTime(now);
+  await deviceStorage.clear();
+  hideToast();
+  useChoices.setState(useChoices.getInitialState());
+  useSession.setState({ userId, condoId, mode });
+
+  const services = {
+    database: new MemoryDatabase({
+      users: [aUser()],
+      memberships: [aMembership({ role: mode === 'manage' ? 'admin' : 'member' })],
+      condominiums: [aCondominium()],
+      rules: [someRules()],
+      stations: [aStation()],
+      chargers: [aCharger(), aCharger({ id: 'c2', label: 'Bay A2', powerKw: 11 })],
+      ...documents,
+    }),
+    call: jest.fn(async (name, request) =>
+      ({ serverTime: () => ({ now: Date.now() }), ...replies })[name]?.(request),
+    ),
+    auth: {
+      onUser: () => () => {},
+      signIn: jest.fn(async () => {}),
+      signUp: jest.fn(async () => {}),
+      signInWithToken: jest.fn(async () => {}),
+      signOut: jest.fn(async () => void useSession.setState({ userId: null, condoId: null })),
+    },
+    ...otherServices,
+  };
+
+  await renderAsync(<App services={services} />);
+  await settle();
+  if (destination) await settle(() => enterCondominium(condoId, mode, destination));
+  return services;
+}
