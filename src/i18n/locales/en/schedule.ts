@@ -1,1 +1,68 @@
-export const schedule = {};
+export const schedule = {
+  title: 'All reservations',
+  anyDate: 'Any date',
+  charger: 'Charger',
+  allChargers: 'All chargers',
+  searchChargers: 'Search by label or station',
+  noCharger: 'No charger matches that search.',
+  status: 'Status',
+  anyStatus: 'Any status',
+  empty: 'No reservations yet',
+  emptyHint: 'They will appear here as soon as a member books a charger.',
+  noMatch: 'No reservations here',
+  noMatchHint: 'Try another day, charger or status.',
+  showAll: 'Show all reservations',
+
+  someone: 'A member',
+  unit: 'Unit {{unit}}',
+  offered: 'On offer',
+  overstaying: 'Overstay',
+  excused: 'Excused',
+
+  reservation: 'Reservation',
+  fact: {
+    duration: 'Duration',
+    made: { manual: 'Reserved', smart: 'Smart reservation made', queue: 'Offered by the queue' },
+    checkInBy: 'Check-in deadline',
+    checkedIn: 'Checked in',
+    checkedOut: 'Checked out',
+    overstay: 'Overstay',
+    energy: 'Energy entered',
+    cancelled: 'Cancelled',
+    ended: 'Ended',
+  },
+  endedBy: {
+    member: 'By the member',
+    admin: 'By an administrator',
+    timeout: 'Automatically',
+    deactivation: 'The charger was deactivated',
+    closure: 'The charger was closed',
+    departure: 'The member left',
+  },
+
+  leaveAsItIs: 'Leave it as it is',
+  reasonExample: 'The garage is being painted',
+  cancelReservation: {
+    action: 'Cancel reservation',
+    question: 'Cancel this reservation?',
+    consequence: '{{name}} will get a notice with your reason, and the time is freed for others.',
+    confirm: 'Cancel and notify',
+    done: 'Reservation cancelled',
+  },
+  endReservation: {
+    action: 'End reservation',
+    question: 'End this reservation?',
+    consequence:
+      '{{name}} will be checked out and told, and the charger will show as free. Do this once the car has left.',
+    confirm: 'End it now',
+    done: 'Reservation ended',
+  },
+  excuseNoShow: {
+    action: 'Excuse no-show',
+    question: 'Excuse this no-show?',
+    consequence:
+      'It will no longer count against {{name}}, and a block that depended on it is lifted. This cannot be undone.',
+    confirm: 'Excuse it',
+    done: 'No-show excused',
+  },
+};

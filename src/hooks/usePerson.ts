@@ -1,0 +1,33 @@
+import { DELETED_USER } from '@domain/model/people';
+
+import { useWords } from '@/i18n/Words';
+import * as roster from '@/services/queries/roster';
+
+import { useBuilding } from './useBuilding';
+import { useLiveDocument } from './useLive';
+
+export interface Person {
+  name: string;
+  /** As in `Unit 4B · MRS6G70`, or empty. */
+  unitAndPlate: string;
+  /** Whether there is a membership to open. */
+  isKnown: boolean;
+}
+
+/** Who is behind an id in a record, for administrators. It reads that one membership. */
+export function usePerson(userId: string | null): Person {
+  const { t } = useWords();
+  const { condo } = useBuilding();
+  const isDeleted = userId === DELETED_USER;
+  const source = userId && !isDeleted ? roster.member(condo.id, userId) : null;
+  const { data: member, status } = useLiveDocument(source);
+
+  if (!member) {
+    const unnamed = status === 'connecting' ? '…' : t('schedule.someone');
+    const name = isDeleted ? t('common.deletedAccount') : unnamed;
+    return { name, unitAndPlate: '', isKnown: false };
+  }
+  const { name, unit, plate } = member;
+  const unitAndPlate = [unit && t('schedule.unit', { unit }), plate].filter(Boolean).join(' · ');
+  return { name, unitAndPlate, isKnown: true };
+}

@@ -1,0 +1,57 @@
+import { memo, useState } from 'react';
+
+import { asDue } from '@domain/booking/lifecycle';
+import type { Reservation } from '@domain/model/reservations';
+
+import { Emblem } from '@/components/Emblem';
+import { Item } from '@/components/Item';
+import { Tag } from '@/components/Tag';
+import { useBuilding } from '@/hooks/useBuilding';
+import { usePerson } from '@/hooks/usePerson';
+import { useWords } from '@/i18n/Words';
+import { useNow } from '@/stores/clock';
+
+import { PersonEmblem } from './PersonEmblem';
+import { ReservationSheet } from './ReservationSheet';
+import { tagOf } from './tagOf';
+
+interface ReservationItemProps {
+  reservation: Reservation;
+  /** Leads with whose it is. Without, it leads with its time, as on a member's own page. */
+  showsMember?: boolean;
+}
+
+/** A reservation as administrators see it. It opens its own sheet, with the remedies. */
+export const ReservationItem = memo(function ReservationItem(props: ReservationItemProps) {
+  const { showsMember = false } = props;
+  const { t, format } = useWords();
+  const now = useNow();
+  const reservation = asDue(props.reservation, now);
+  const charger = useBuilding().chargerById.get(reservation.chargerId)?.label;
+  const person = usePerson(reservation.userId);
+  const [isOpen, setOpen] = useState(false);
+
+  const tag = tagOf(reservation, now, t);
+  const slot = format.slot(reservation);
+  const place = [charger, person.unitAndPlate].filter(Boolean).join(' · ');
+  const content = showsMember
+    ? { lead: <PersonEmblem person={person} />, title: person.name, detail: `${slot}\n${place}` }
+    : { lead: <Emblem icon="flash" tone={tag.tone} />, title: slot, detail: charger };
+  return (
+    <>
+      <Item
+        {...content}
+        trail={<Tag {...tag} />}
+        spokenTrail={tag.label}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <ReservationSheet
+          reservation={reservation}
+          leadsToMember={showsMember}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+});
