@@ -3,9 +3,11 @@ import { useEffect } from 'react';
 
 import { useProfile } from '@/hooks/useAccount';
 import { BuildingContext, useBuildingResource } from '@/hooks/useBuilding';
+import { useAskedForDeletion } from '@/hooks/useDeleteAccount';
 import { useSessionUpkeep } from '@/hooks/useSessionUpkeep';
 import { usePhoneZone } from '@/i18n/locale';
 import { WordsProvider } from '@/i18n/Words';
+import { DeletionProgress } from '@/screens/account/DeletionProgress';
 import { ReserveSheetHost } from '@/screens/member/reserve/ReserveSheet';
 import { BuildingGate } from '@/screens/shared/BuildingGate';
 import { Launch } from '@/screens/shared/Launch';
@@ -39,8 +41,10 @@ export function SignedInStack() {
   const condoId = useSession((session) => session.condoId);
   const building = useBuildingResource(condoId);
   const phoneZone = usePhoneZone();
+  const askedForDeletion = useAskedForDeletion();
 
   if (profile.data === undefined) return <Launch waitingFor={profile} />;
+  if (profile.data === null && askedForDeletion) return <DeletionProgress />;
   if (!profile.data?.name) {
     return <Stack.Navigator {...STACK_LOOK}>{routesFor(NAMELESS_SCREENS)}</Stack.Navigator>;
   }

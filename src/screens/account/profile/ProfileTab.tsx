@@ -1,5 +1,13 @@
+import { useWords } from '@/i18n/Words';
 import { TabScreen } from '@/screens/shared/TabScreen';
 
+import { Profile } from './Profile';
+
 export function ProfileTab() {
-  return <TabScreen title="ProfileTab" />;
+  const { t } = useWords();
+  return (
+    <TabScreen title={t('common.tab.Profile')}>
+      <Profile withHouseRules />
+    </TabScreen>
+  );
 }

@@ -1,0 +1,75 @@
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
+
+import type { NoticeToggles, User } from '@domain/model/people';
+
+import { Labelled } from '@/components/Labelled';
+import { ItemPanel } from '@/components/Panel';
+import { ToggleItem } from '@/components/ToggleItem';
+import { Txt } from '@/components/Txt';
+import { useAnnounce } from '@/hooks/useAction';
+import { useUpdateProfile } from '@/hooks/useProfileChanges';
+import { useWords } from '@/i18n/Words';
+import { useOffline } from '@/stores/connection';
+
+import { PermissionBanner } from '../PermissionBanner';
+
+const NAMES = ['reminders', 'queue', 'opportunities', 'building', 'email'] as const;
+
+interface ChoiceProps {
+  name: keyof NoticeToggles;
+  detail: string;
+  toggles: NoticeToggles;
+  /** What to show until the server agrees, or null to go back to what it holds. */
+  onWanted(toggles: NoticeToggles | null): void;
+}
+
+function Choice({ name, detail, toggles, onWanted }: ChoiceProps) {
+  const { t } = useWords();
+  const isOffline = useOffline();
+  const update = useUpdateProfile();
+  const announce = useAnnounce();
+
+  async function change(isOn: boolean) {
+    if (update.pending) return;
+    const wanted = { ...toggles, [name]: isOn };
+    onWanted(wanted);
+    if (!announce(await update.run({ toggles: wanted }))) onWanted(null);
+  }
+
+  return (
+    <ToggleItem
+      title={t(`profile.toggle.${name}`)}
+      detail={detail}
+      value={toggles[name]}
+      disabled={isOffline}
+      onChange={change}
+    />
+  );
+}
+
+export function NoticeChoices({ user }: { user: User }) {
+  const { t } = useWords();
+  const [wanted, setWanted] = useState<NoticeToggles | null>(null);
+  if (wanted && isEqual(wanted, user.toggles)) setWanted(null);
+  const detailOf = (name: keyof NoticeToggles) =>
+    t(`profile.toggleHint.${name === 'email' && !user.emailConfirmed ? 'unconfirmed' : name}`);
+
+  return (
+    <Labelled label={t('common.inbox')}>
+      <PermissionBanner />
+      <ItemPanel>
+        {NAMES.map((name) => (
+          <Choice
+            key={name}
+            name={name}
+            detail={detailOf(name)}
+            toggles={wanted ?? user.toggles}
+            onWanted={setWanted}
+          />
+        ))}
+      </ItemPanel>
+      <Txt kind="small">{t('profile.togglesNote')}</Txt>
+    </Labelled>
+  );
+}
