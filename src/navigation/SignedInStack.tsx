@@ -69,7 +69,7 @@ export function SignedInStack() {
           <Stack.Group navigationKey={condoId ?? 'none'}>{routesFor(ACCOUNT_SCREENS)}</Stack.Group>
         </Stack.Navigator>
         <Arrival />
-        <InviteLinks canJoin />
+        <InviteLinks />
         <NoticeUpkeep />
         {building.data && <ReserveSheetHost key={condoId} />}
       </WordsProvider>

@@ -1,5 +1,43 @@
-import { Screen } from '@/screens/shared/Screen';
+import * as v from 'valibot';
 
+import { requests } from '@domain/contract/requests';
+
+import { Button } from '@/components/Button';
+import { useForm } from '@/hooks/useForm';
+import { useNewProfile } from '@/hooks/useSignIn';
+import { useWords } from '@/i18n/Words';
+import { Launch } from '@/screens/shared/Launch';
+
+import { NameInput } from './AccountInputs';
+import { FormScreen } from './FormScreen';
+
+const schema = v.pick(requests.ensureProfile, ['name']);
+
+/** Someone who gave their name when signing up sees the form only if saving it failed. */
 export function AskNameScreen() {
-  return <Screen title="AskName" />;
+  const { t } = useWords();
+  const { typedName, mustAsk, create, signOut } = useNewProfile();
+  const form = useForm({
+    schema,
+    initialValues: { name: typedName ?? '' },
+    onSubmit: ({ name }) => create.run(name),
+  });
+  if (!mustAsk) return <Launch />;
+  return (
+    <FormScreen
+      title={t('auth.nameTitle')}
+      heading={t('auth.nameHeading')}
+      intro={t('auth.nameIntro')}
+      failure={create.failure}
+      submit={{ label: t('auth.continue'), pending: form.pending, onPress: form.submit }}
+    >
+      <NameInput
+        {...form.input('name')}
+        autoFocus
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+      <Button look="link" label={t('auth.signOut')} onPress={signOut} />
+    </FormScreen>
+  );
 }

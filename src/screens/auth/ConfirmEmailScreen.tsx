@@ -1,5 +1,33 @@
-import { Screen } from '@/screens/shared/Screen';
+import { useEffect } from 'react';
 
-export function ConfirmEmailScreen() {
-  return <Screen title="ConfirmEmail" />;
+import { useProfile } from '@/hooks/useAccount';
+import { useCallable } from '@/hooks/useAction';
+import { useCodeSending } from '@/hooks/useEmailCode';
+import { useSteadyCallback } from '@/hooks/useSteadyCallback';
+import { useWords } from '@/i18n/Words';
+import type { ScreenProps } from '@/navigation/routes';
+import { showToast } from '@/stores/toast';
+
+import { CodeStep } from './CodeStep';
+
+/** The code is given from inside the account, so its password and its sessions stay. */
+export function ConfirmEmailScreen({ navigation }: ScreenProps<'ConfirmEmail'>) {
+  const { t } = useWords();
+  const email = useProfile().data?.email;
+  const sending = useCodeSending();
+  const verify = useCallable('verifyEmailCode');
+  const sendTo = useSteadyCallback(sending.run);
+
+  useEffect(() => {
+    if (email) void sendTo(email);
+  }, [email, sendTo]);
+
+  if (!email) return null;
+  const run = async (code: string) => {
+    const outcome = await verify.run({ email, code });
+    if (outcome.ok) showToast(t('emailCode.confirm.done'));
+    if (outcome.ok && navigation.isFocused()) navigation.goBack();
+    return outcome;
+  };
+  return <CodeStep purpose="confirm" email={email} sending={sending} verify={{ ...verify, run }} />;
 }

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import type { RequestOf } from '@domain/contract/requests';
+import { SECOND, type Instant } from '@domain/time/units';
+import { EMAIL_CODE_PAUSE } from '@domain/typing';
+
+import { useWords } from '@/i18n/Words';
+import { Failed } from '@/services/failure';
+import { serverNow } from '@/stores/clock';
+
+import { useAction } from './useAction';
+import { useServices } from './useServices';
+
+/** A refusal within the pause means that a code went out a moment ago, and that one still works. */
+function restOfPause(error: unknown): number {
+  const seconds = error instanceof Failed ? error.failure.waitSeconds : undefined;
+  if (seconds === undefined || seconds * SECOND > EMAIL_CODE_PAUSE) throw error;
+  return seconds * SECOND;
+}
+
+export function useCodeSending() {
+  const { call } = useServices();
+  const { language } = useWords();
+  const [resendAt, setResendAt] = useState<Instant | null>(null);
+  const send = useAction(async (email: string) => {
+    const request = call('requestEmailCode', { email, language });
+    const pause = await request.then(() => EMAIL_CODE_PAUSE, restOfPause);
+    setResendAt(serverNow() + pause);
+  });
+  return { ...send, resendAt };
+}
+
+export type CodeSending = ReturnType<typeof useCodeSending>;
+
+/** Where the code cost the account its password, it stops to say so until `proceed` is run. */
+export function useCodeSignIn() {
+  const { auth, call } = useServices();
+  const [heldToken, hold] = useState<string | null>(null);
+  const verify = useAction(async (request: RequestOf<'verifyEmailCode'>) => {
+    const { token, passwordRemoved } = await call('verifyEmailCode', request);
+    if (passwordRemoved) hold(token);
+    else await auth.signInWithToken(token);
+  });
+  const proceed = useAction((token: string) => auth.signInWithToken(token));
+  return { verify, heldToken, proceed };
+}

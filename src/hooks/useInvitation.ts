@@ -1,0 +1,29 @@
+import { addEventListener, clearInitialURL, getLinkingURL, useLinkingURL } from 'expo-linking';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+
+import { inviteCodeIn } from '@domain/access';
+
+import { useSteadyCallback } from './useSteadyCallback';
+
+function forgetLink(): void {
+  if (Platform.OS === 'web') window.history.replaceState(null, '', '/');
+  else clearInitialURL();
+}
+
+/** The platform holds the latest link until it is forgotten, so an invitation outlasts signing in. */
+export function useInvitations(onInvited: (code: string) => void): void {
+  const follow = useSteadyCallback((link: string | null) => {
+    const code = link && inviteCodeIn(link);
+    if (!code) return;
+    forgetLink();
+    onInvited(code);
+  });
+  useEffect(() => {
+    follow(getLinkingURL());
+    const links = addEventListener('url', ({ url }) => follow(url));
+    return () => links.remove();
+  }, [follow]);
+}
+
+export const useIsInvited = (): boolean => inviteCodeIn(useLinkingURL() ?? '') !== null;
