@@ -1,5 +1,55 @@
-import { Screen } from '@/screens/shared/Screen';
+import * as v from 'valibot';
+
+import { requests } from '@domain/contract/requests';
+
+import { useCallable } from '@/hooks/useAction';
+import { useRequestIds } from '@/hooks/useBooking';
+import { useForm } from '@/hooks/useForm';
+import { useAwaitedMembership } from '@/hooks/useMembership';
+import { usePhoneZone } from '@/i18n/locale';
+import { useWords } from '@/i18n/Words';
+import { FormScreen } from '@/screens/auth/FormScreen';
+import { useDiscardGuard } from '@/screens/shared/useDiscardGuard';
+import { showToast } from '@/stores/toast';
+
+import { CondominiumFields, type CondominiumDetails } from './CondominiumFields';
+import { openMembership } from './openMembership';
+
+const schema = v.omit(requests.registerCondominium, ['requestId']);
 
 export function RegisterCondominiumScreen() {
-  return <Screen title="RegisterCondominium" />;
+  const { t } = useWords();
+  const register = useCallable('registerCondominium');
+  const requestIdFor = useRequestIds();
+  const { waitFor, isAwaited } = useAwaitedMembership((membership) => {
+    showToast(t('register.done', { name: membership.condoName }));
+    openMembership(membership);
+  });
+  const form = useForm<CondominiumDetails, typeof schema>({
+    schema,
+    initialValues: { name: '', type: 'residential', city: '', timeZone: usePhoneZone() },
+    async onSubmit(details) {
+      const requestId = requestIdFor(JSON.stringify(details));
+      const outcome = await register.run({ requestId, ...details });
+      if (outcome.ok) waitFor(outcome.value.condoId);
+      return outcome;
+    },
+  });
+  const guard = useDiscardGuard(form.dirty && !isAwaited);
+  return (
+    <FormScreen
+      title={t('register.title')}
+      heading={t('register.heading')}
+      intro={t('register.intro')}
+      failure={form.failure}
+      submit={{
+        label: t('register.submit'),
+        pending: form.pending || isAwaited,
+        onPress: form.submit,
+      }}
+    >
+      <CondominiumFields form={form} />
+      {guard.question}
+    </FormScreen>
+  );
 }

@@ -5,19 +5,25 @@ export const picker = {
   empty:
     'Ask your building’s administrator for it. If you look after the building, register it yourself.',
   current: 'Open now',
-  requests: 'Requests',
-  ended: 'No access',
-  status: { rejected: 'Not approved', removed: 'Removed' },
+  section: { approved: 'Choose one to open', pending: 'Requests', refused: 'No access' },
+  rejected: 'Your request was not approved.',
+  removed: 'An administrator removed you.',
   mayAskAgain: 'You can ask to join again.',
   confirmTitle: 'Confirm your e-mail',
-  confirmBody: 'It shows administrators that {{email}} is yours.',
+  confirmBody: 'It shows administrators that the address is yours.',
   confirm: 'Confirm',
 };
 
 export const join = {
   title: 'Join with code',
-  heading: 'Enter your invite code',
-  intro: 'It has {{length}} letters and digits. Your building’s administrator gives it out.',
+  typed: {
+    heading: 'Enter your invite code',
+    intro: 'It has {{length}} letters and digits. Your building’s administrator gives it out.',
+  },
+  invited: {
+    heading: 'You are invited',
+    intro: 'Your code is filled in. Ask to join, and an administrator will let you in.',
+  },
   code: 'Invite code',
   unitHint: 'Your apartment, suite or company, so that the administrator knows who is asking.',
   shared: 'Administrators will see your name, e-mail, unit and plate. Other members will not.',
@@ -27,20 +33,18 @@ export const join = {
 export const waiting = {
   title: 'Your request',
   pendingTitle: 'Waiting for approval',
-  pending: 'You can close the app. The answer will be in your notifications.',
+  pending:
+    'You asked to join {{name}}. You can close the app: the answer will be in your notifications.',
+  unit: 'Unit {{unit}}',
   sent: 'Request sent',
   review: 'An administrator reviews it',
   reviewDetail: 'They have been told that you asked.',
   book: 'You book your first charge',
   bookDetail: 'This screen moves on by itself.',
   rejectedTitle: 'Your request was not approved',
-  removedTitle: 'You are not a member here',
-  talkToAdmin: 'If that seems wrong, talk to the administrator.',
-  goneTitle: 'This request is closed',
-  gone: 'You can ask again with an invite code.',
+  rejected: 'If that seems wrong, talk to the administrator of {{name}}.',
   toPicker: 'See your condominiums',
   withdraw: 'Withdraw request',
-  withdrawShort: 'Withdraw',
   withdrawFrom: 'Withdraw your request to {{name}}',
   withdrawTitle: 'Withdraw your request?',
   withdrawBody:
