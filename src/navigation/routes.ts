@@ -36,7 +36,7 @@ export type RouteParams = {
   Inbox: undefined;
 
   Home: NavigatorScreenParams<TabParams> | undefined;
-  Reservation: { reservationId: string };
+  Reservation: { reservationId: string; sheet?: 'checkOut' };
   /** With `moveTo`, the scan confirms a move of the reservation to that charger. */
   Scanner: { reservationId: string; moveTo?: string } | undefined;
   Smart: undefined;

@@ -33,6 +33,7 @@ export const reservations = {
   },
   checkIn: 'Check in',
   checkOut: 'Check out',
+  scanForLater: 'Scan the code now, send it later',
   editSlot: 'Edit {{slot}}',
   cancelSlot: 'Cancel {{slot}}',
   cancel: {
@@ -59,8 +60,7 @@ export const reservation = {
   reportOccupied: 'Report',
   overstayHint: 'Please unplug and check out. At {{time}} it is closed automatically.',
   timeOnCharger: 'On the charger',
-  energy: 'Energy',
-  noEnergy: 'Not entered',
+  noEnergy: 'No energy entered',
   reason: 'Reason',
   outcome: {
     completed: 'Charge complete',
@@ -140,7 +140,6 @@ export const trouble = {
   sendDispute: 'Send dispute',
   disputeSent: 'Dispute sent',
   open: 'Your report is open',
-  openHint: '{{kind}} · {{when}}',
   disputeOpen: 'Your dispute is open',
   disputeOpenHint: 'You will be notified when an administrator answers.',
   move: 'Move',

@@ -35,6 +35,7 @@ export const reservations: typeof english.reservations = {
   },
   checkIn: 'Fazer check-in',
   checkOut: 'Fazer check-out',
+  scanForLater: 'Ler o código agora e enviar depois',
   editSlot: 'Editar {{slot}}',
   cancelSlot: 'Cancelar {{slot}}',
   cancel: {
@@ -61,8 +62,7 @@ export const reservation: typeof english.reservation = {
   reportOccupied: 'Avisar',
   overstayHint: 'Desconecte o carro e faça o check-out. Às {{time}} a reserva se encerra sozinha.',
   timeOnCharger: 'No carregador',
-  energy: 'Energia',
-  noEnergy: 'Sem registro',
+  noEnergy: 'Energia não informada',
   reason: 'Motivo',
   outcome: {
     completed: 'Recarga concluída',
@@ -142,7 +142,6 @@ export const trouble: typeof english.trouble = {
   sendDispute: 'Enviar contestação',
   disputeSent: 'Contestação enviada',
   open: 'Seu relato está em aberto',
-  openHint: '{{kind}} · {{when}}',
   disputeOpen: 'Sua contestação está em aberto',
   disputeOpenHint: 'Você recebe um aviso quando um administrador responder.',
   move: 'Trocar',

@@ -1,0 +1,26 @@
+import { EnergySheet } from './EnergySheet';
+import { ExtendSheet } from './ExtendSheet';
+import type { DetailSheet, Placed } from './placed';
+import { ReportSheet } from './ReportSheet';
+
+interface DetailSheetsProps extends Placed {
+  sheet: DetailSheet;
+  onClose(): void;
+}
+
+export function DetailSheets({ sheet, ...props }: DetailSheetsProps) {
+  switch (sheet) {
+    case 'checkOut':
+    case 'energy':
+      return <EnergySheet {...props} />;
+    case 'extend':
+      return <ExtendSheet {...props} />;
+    case 'report':
+      return <ReportSheet {...props} opensOn="broken" />;
+    case 'reportOccupied':
+      return <ReportSheet {...props} opensOn="occupied" />;
+    case 'dispute':
+    case 'move':
+      return <ReportSheet {...props} opensOn={sheet} />;
+  }
+}

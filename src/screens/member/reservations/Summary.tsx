@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+
+import { isLive } from '@domain/booking/lifecycle';
+import { phaseOf } from '@domain/booking/turn';
+
+import { Emblem } from '@/components/Emblem';
+import { Item } from '@/components/Item';
+import { Column } from '@/components/Layout';
+import { ItemPanel } from '@/components/Panel';
+import { Tag } from '@/components/Tag';
+import { Txt } from '@/components/Txt';
+import { useWords } from '@/i18n/Words';
+import { SlotStrip } from '@/screens/shared/SlotStrip';
+import { RESERVATION_TONES } from '@/screens/shared/statusTones';
+import { useNow } from '@/stores/clock';
+import { space } from '@/theme';
+
+import { Outcome } from './Outcome';
+import { PhaseCountdown } from './PhaseCountdown';
+import type { Placed } from './placed';
+import { TurnRing } from './TurnRing';
+
+function Headline({ reservation, charger }: Placed) {
+  const { format } = useWords();
+  const phase = phaseOf(reservation, useNow());
+  if (!isLive(reservation)) return <Outcome reservation={reservation} />;
+  if (phase !== 'waiting') return <TurnRing reservation={reservation} phase={phase} />;
+  return (
+    <>
+      <Column gap={0} style={styles.waiting}>
+        <Txt kind="overline" colour="action" centred>
+          {format.date(reservation.start, 'full')}
+        </Txt>
+        <PhaseCountdown reservation={reservation} phase={phase} />
+      </Column>
+      <SlotStrip charger={charger} slot={reservation} reservationId={reservation.id} />
+    </>
+  );
+}
+
+/** The top card of the detail: where the reservation stands, and on which charger. */
+export function Summary({ reservation, charger }: Placed) {
+  const { status } = reservation;
+  const { t, format } = useWords();
+  return (
+    <ItemPanel>
+      <Column style={styles.headline}>
+        <Headline reservation={reservation} charger={charger} />
+      </Column>
+      <Item
+        lead={<Emblem icon="flash" />}
+        title={charger.label}
+        detail={format.charger(charger)}
+        trail={<Tag label={t(`common.status.${status}`)} tone={RESERVATION_TONES[status]} />}
+      />
+    </ItemPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { paddingTop: space[3], paddingBottom: space[4] },
+  waiting: { alignItems: 'center', paddingTop: space[1] },
+});
