@@ -1,3 +1,41 @@
-import type * as english from '../en/scan';
+import type { scan as english } from '../en/scan';
 
-export const scan: typeof english.scan = {};
+export const scan: typeof english = {
+  title: { any: 'Ler um carregador', checkIn: 'Check-in', move: 'Confirmar a troca' },
+  submit: { any: 'Continuar', checkIn: 'Fazer check-in', move: 'Trocar para este' },
+  aim: 'Aponte para o QR code do carregador',
+  aimAt: 'Aponte para o QR code de {{charger}}',
+  aimHint: 'Se estiver livre, você reserva e começa na hora.',
+  offlineHint: 'Você ainda pode ler o código. Ele fica guardado para enviar depois.',
+  checking: 'Conferindo o código',
+  torchOn: 'Acender a lanterna',
+  torchOff: 'Apagar a lanterna',
+  again: 'Ler de novo',
+  type: 'Digitar o código',
+  useCamera: 'Usar a câmera',
+  typeAny: 'Digite o código do carregador',
+  typeAt: 'Digite o código de {{charger}}',
+  typeHint: 'São 6 caracteres, impressos abaixo do QR code.',
+  code: 'Código do carregador',
+  kept: 'O código fica guardado, mesmo se você sair desta tela. Envie quando tiver sinal.',
+  camera: {
+    denied: 'O Plugturn não tem acesso à câmera.',
+    barred: 'A câmera está desativada para o Plugturn nos ajustes.',
+    absent: 'Não foi possível ligar a câmera.',
+  },
+  allow: { denied: 'Permitir', barred: 'Abrir ajustes' },
+  rightCharger: 'Procure o código de {{label}}.',
+  tooEarly: 'Sua reserva está garantida. Leia o código de novo nesse horário.',
+  tooLate: 'Seu horário voltou para os vizinhos.',
+  unknownCode: 'Confira no cartaz ou fale com o administrador.',
+  seeReservation: 'Ver reserva',
+  done: { checkedIn: 'Check-in confirmado', moved: 'Troca confirmada' },
+  free: '{{charger}} está livre',
+  bookAndCheckIn: 'Reservar e fazer check-in',
+  until: 'De agora até {{time}}',
+  notFree: {
+    reserved: 'Um vizinho reservou este horário.',
+    inUse: 'Um vizinho está carregando aqui.',
+    stillOccupied: 'Quem usou por último ainda não fez o check-out.',
+  },
+};
