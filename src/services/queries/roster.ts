@@ -1,8 +1,7 @@
 // What administrators read about people.
-import { memberKey } from '@domain/model/collections';
 import type { Membership } from '@domain/model/people';
 
-import type { Lookup, Query } from '../types';
+import type { Query } from '../types';
 
 export const membersWith = (
   condoId: string,
@@ -15,7 +14,21 @@ export const membersWith = (
   ],
 });
 
-export const member = (condoId: string, userId: string): Lookup<'memberships'> => ({
+/** Not a lookup, which the security rules would deny once the account is deleted. */
+export const member = (condoId: string, userId: string): Query<'memberships'> => ({
   collection: 'memberships',
-  id: memberKey(condoId, userId),
+  where: [
+    ['condoId', '==', condoId],
+    ['userId', '==', userId],
+  ],
+});
+
+export const blocks = (condoId: string): Query<'blocks'> => ({
+  collection: 'blocks',
+  where: [['condoId', '==', condoId]],
+});
+
+export const inviteCode = (condoId: string): Query<'inviteCodes'> => ({
+  collection: 'inviteCodes',
+  where: [['condoId', '==', condoId]],
 });

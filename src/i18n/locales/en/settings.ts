@@ -1,1 +1,23 @@
-export const settings = {};
+export const settings = {
+  details: 'Condominium details',
+  detailsSaved: 'Details saved',
+  rulesHint: '{{preset}} · up to {{duration}}',
+  ownRules: 'Custom',
+  records: 'Records',
+  UsageReport: { title: 'Usage report', hint: 'Hours and energy by unit, each month' },
+  Problems: { title: 'Problems', hint: 'What members have reported' },
+  Activity: { title: 'Activity log', hint: 'Which administrator did what' },
+  you: 'You',
+  account: 'Account',
+  accountHint: 'Profile, notifications and sign-out',
+  switch: 'Switch condominium',
+  leave: 'Leave condominium',
+  leaveHint: 'Only its last member can close it',
+  close: 'Close condominium',
+  closeHint: 'You are its only member',
+  closeTitle: 'Close {{name}}?',
+  closeBody:
+    'All its data will be deleted: stations, chargers, rules, join requests and every reservation. This cannot be undone.',
+  closeConfirm: 'Close and delete everything',
+  closed: '{{name}} was closed',
+};

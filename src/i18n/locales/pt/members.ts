@@ -1,14 +1,91 @@
 import type * as english from '../en/members';
 
 export const members: typeof english.members = {
+  search: 'Nome, unidade ou placa',
+  requests: 'Pedidos',
+  everyone: 'Membros',
+  noMatch: 'Ninguém encontrado',
+  noMatchHint: 'Tente parte de um nome, uma unidade ou uma placa.',
+  alone: 'Só você por enquanto',
+  aloneHint: 'Envie o convite aos vizinhos. Os pedidos deles vão aparecer aqui.',
   unit: 'Unidade {{unit}}',
   unconfirmed: 'E-mail não confirmado',
+  adminTag: 'Admin',
+  blockedTag: 'Bloqueio',
   approve: 'Aprovar',
   approveName: 'Aprovar {{name}}',
   approved: '{{name}} já pode reservar',
+  approveSeveral: 'Aprovar vários',
+  approveTicked_zero: 'Aprovar',
+  approveTicked_one: 'Aprovar {{count}} pedido',
+  approveTicked_other: 'Aprovar {{count}} pedidos',
+  approvedSeveral_one: '{{count}} pedido aprovado',
+  approvedSeveral_other: '{{count}} pedidos aprovados',
+  reject: 'Recusar',
   rejectName: 'Recusar {{name}}',
   rejectTitle: 'Recusar {{name}}?',
   rejectBody: 'A pessoa será avisada e poderá pedir de novo depois de 24 horas.',
   rejectConfirm: 'Recusar pedido',
   rejected: 'O pedido de {{name}} foi recusado',
+};
+
+export const invite: typeof english.invite = {
+  title: 'Código de convite',
+  copy: 'Copiar o código',
+  copied: 'Código copiado',
+  share: 'Enviar convite',
+  message:
+    'Reserve os carregadores de {{name}} pelo Plugturn. Entre com o código {{code}} ou abra {{link}}',
+  messageCopied: 'Convite copiado. É só colar em uma mensagem.',
+  regenerate: 'Trocar',
+  regenerateTitle: 'Trocar o código de convite?',
+  regenerateBody:
+    'O código {{code}} e os links dele deixarão de funcionar. Nada muda para membros e pedidos pendentes.',
+  regenerateConfirm: 'Gerar novo código',
+  regenerated: 'O novo código já pode ser enviado',
+};
+
+export const member: typeof english.member = {
+  title: 'Membro',
+  status: {
+    pending: 'Aguardando aprovação',
+    rejected: 'Pedido recusado',
+    removed: 'Fora do condomínio',
+  },
+  gone: 'Esta pessoa excluiu a conta, e os dados dela foram apagados.',
+  unconfirmedHint: 'A pessoa ainda não comprovou que este endereço é dela.',
+  notGiven: 'Não informada',
+  since: 'Membro desde',
+  asked: 'Pediu para entrar',
+  blocked: 'Bloqueio por faltas',
+  blockedUntil: 'Até {{moment}}',
+  liftBlock: 'Desbloquear',
+  blockLifted: 'Bloqueio retirado',
+  record: 'Reservas',
+  noRecord: 'Nenhuma reserva ainda',
+  noRecordHint: 'Tudo o que a pessoa reservar aqui aparecerá nesta página.',
+  appoint: {
+    action: 'Tornar administrador',
+    title: 'Incluir {{name}} na administração?',
+    body: 'A pessoa poderá fazer tudo o que você faz: gerir membros, carregadores e regras e ver todas as reservas.',
+    done: '{{name}} agora faz parte da administração',
+  },
+  demote: {
+    action: 'Tirar da administração',
+    title: 'Tirar {{name}} da administração?',
+    body: 'A pessoa continua como membro e mantém as reservas, mas deixa de gerir o condomínio.',
+    done: '{{name}} saiu da administração',
+  },
+  stepDown: {
+    action: 'Deixar a administração',
+    title: 'Deixar a administração?',
+    body: 'Você continua como membro. Só outro administrador poderá devolver a função.',
+    done: 'Você saiu da administração',
+  },
+  remove: {
+    action: 'Remover membro',
+    title: 'Remover {{name}}?',
+    body: 'A pessoa perde o acesso e o lugar na fila, e poderá pedir de novo depois de 24 horas.',
+    done: '{{name}} não é mais membro',
+  },
 };

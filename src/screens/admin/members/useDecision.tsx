@@ -3,23 +3,17 @@ import { useState } from 'react';
 import type { Membership } from '@domain/model/people';
 
 import type { ButtonProps } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useAnnounce, useCallable } from '@/hooks/useAction';
 import { useWords } from '@/i18n/Words';
-import { showToast } from '@/stores/toast';
+
+import { ConfirmCall } from '../ConfirmCall';
 
 /** Approving takes one tap, and rejecting asks first. Render `question`. */
 export function useDecision({ condoId, userId, name }: Membership) {
   const { t } = useWords();
   const announce = useAnnounce();
   const approve = useCallable('decideMembership');
-  const rejection = useCallable('decideMembership');
   const [isAsking, setAsking] = useState(false);
-
-  async function reject(): Promise<void> {
-    const { ok } = await rejection.run({ condoId, userId, decision: 'reject' });
-    if (ok) showToast(t('members.rejected', { name }));
-  }
 
   const approval: ButtonProps = {
     label: t('members.approve'),
@@ -36,12 +30,13 @@ export function useDecision({ condoId, userId, name }: Membership) {
     approval,
     askToReject: () => setAsking(true),
     question: isAsking && (
-      <ConfirmSheet
+      <ConfirmCall
+        callable="decideMembership"
+        request={{ condoId, userId, decision: 'reject' }}
         title={t('members.rejectTitle', { name })}
         consequence={t('members.rejectBody')}
         confirmLabel={t('members.rejectConfirm')}
-        action={rejection}
-        onConfirm={reject}
+        success={t('members.rejected', { name })}
         onClose={() => setAsking(false)}
       />
     ),

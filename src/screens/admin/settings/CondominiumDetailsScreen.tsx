@@ -1,5 +1,59 @@
-import { Screen } from '@/screens/shared/Screen';
+import * as v from 'valibot';
 
-export function CondominiumDetailsScreen() {
-  return <Screen title="CondominiumDetails" />;
+import { requests } from '@domain/contract/requests';
+
+import { Button } from '@/components/Button';
+import { FailureNote } from '@/components/FailureNote';
+import { Panel } from '@/components/Panel';
+import { useCallable } from '@/hooks/useAction';
+import { useBuilding } from '@/hooks/useBuilding';
+import { useForm } from '@/hooks/useForm';
+import { useHasReservations } from '@/hooks/useGarage';
+import { useWords } from '@/i18n/Words';
+import type { ScreenProps } from '@/navigation/routes';
+import { CondominiumFields } from '@/screens/onboarding/CondominiumFields';
+import { Screen } from '@/screens/shared/Screen';
+import { useDiscardGuard } from '@/screens/shared/useDiscardGuard';
+import { showToast } from '@/stores/toast';
+
+const schema = v.omit(requests.updateCondominium, ['condoId']);
+
+export function CondominiumDetailsScreen({ navigation }: ScreenProps<'CondominiumDetails'>) {
+  const { t } = useWords();
+  const { id: condoId, name, type, city, timeZone } = useBuilding().condo;
+  const hasReservations = useHasReservations();
+  const update = useCallable('updateCondominium');
+  const form = useForm({ schema, initialValues: { name, type, city, timeZone }, onSubmit: save });
+  const guard = useDiscardGuard(form.dirty);
+
+  async function save(details: v.InferOutput<typeof schema>) {
+    const outcome = await update.run({ ...details, condoId });
+    if (outcome.ok) {
+      guard.release();
+      showToast(t('settings.detailsSaved'));
+      if (navigation.isFocused()) navigation.goBack();
+    }
+    return outcome;
+  }
+
+  const footer = (
+    <>
+      <FailureNote failure={form.failure} />
+      <Button
+        label={t('common.save')}
+        disabled={!form.dirty}
+        pending={form.pending}
+        needsConnection
+        onPress={form.submit}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('settings.details')} footer={footer}>
+      <Panel>
+        <CondominiumFields form={form} zoneLocked={hasReservations} />
+      </Panel>
+      {guard.question}
+    </Screen>
+  );
 }

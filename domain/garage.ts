@@ -1,0 +1,18 @@
+// What an administrator needs worked out before changing the garage.
+import { dueStatus } from './booking/lifecycle';
+import type { Timing } from './model/reservations';
+import type { Instant } from './time/units';
+
+/** What a removal, deactivation or closure would cancel. A charge in progress carries on. */
+export const cancellable = <T extends Timing>(timings: readonly T[], now: Instant): T[] =>
+  timings.filter((each) => each.offerExpiresAt === null && dueStatus(each, now) === 'booked');
+
+/** Counts on from the label's last number, keeping its leading zeros. Without one, it is number 1. */
+export function labelAfter(label: string, steps: number): string {
+  const [, stem = `${label} `, digits = '1'] = /^(.*?)(\d{1,9})$/.exec(label) ?? [];
+  return stem + String(Number(digits) + steps).padStart(digits.length, '0');
+}
+
+/** As in `Bay A1`, `Bay A2`, `Bay A3`. A single charger keeps its label as typed. */
+export const numberedLabels = (first: string, count: number): string[] =>
+  count === 1 ? [first] : Array.from({ length: count }, (_, index) => labelAfter(first, index));

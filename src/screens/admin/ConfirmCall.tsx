@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import type { CallableName, RequestOf } from '@domain/contract/requests';
+
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { useCallable } from '@/hooks/useAction';
+import { showToast } from '@/stores/toast';
+
+interface Question {
+  title: string;
+  consequence: string;
+  confirmLabel: string;
+  look?: 'danger' | 'primary';
+}
+
+interface ConfirmCallProps<N extends CallableName> extends Question {
+  callable: N;
+  request: RequestOf<N>;
+  /** What the toast says once it has worked. */
+  success: string;
+  /** Holds the answer back while the consequence is being worked out. */
+  isPreparing?: boolean;
+  onDone?: () => void;
+  onClose(): void;
+}
+
+/** Asks first, then calls the server. A refusal stays in the sheet. */
+export function ConfirmCall<N extends CallableName>(props: ConfirmCallProps<N>) {
+  const { callable, request, success, isPreparing = false, onDone, onClose, ...question } = props;
+  const action = useCallable(callable);
+  // Live data changes before the reply comes, and must not reword what was agreed to.
+  const [agreed, setAgreed] = useState<Question>(question);
+
+  async function confirm(): Promise<void> {
+    setAgreed(question);
+    if (!(await action.run(request)).ok) return;
+    showToast(success);
+    onClose();
+    onDone?.();
+  }
+
+  return (
+    <ConfirmSheet
+      {...(action.pending ? agreed : question)}
+      action={{ ...action, pending: action.pending || isPreparing }}
+      onConfirm={confirm}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { StyleSheet } from 'react-native';
+
+import type { Membership } from '@domain/model/people';
+
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Item } from '@/components/Item';
+import { Row } from '@/components/Layout';
+import { Touchable } from '@/components/Touchable';
+import { useAnnounce } from '@/hooks/useAction';
+import { useApproveMembers } from '@/hooks/useRoster';
+import { useWords } from '@/i18n/Words';
+
+import { usePersonLines } from './usePersonLines';
+
+interface RequestTickProps {
+  request: Membership;
+  isTicked: boolean;
+  onToggle(): void;
+}
+
+export function RequestTick({ request, isTicked, onToggle }: RequestTickProps) {
+  const lines = usePersonLines(request);
+  return (
+    <Touchable
+      role="checkbox"
+      label={`${lines.title}, ${lines.detail}`}
+      aria-checked={isTicked}
+      onPress={onToggle}
+    >
+      <Item
+        {...lines}
+        trail={
+          <Icon
+            name={isTicked ? 'checkbox' : 'square-outline'}
+            size={26}
+            colour={isTicked ? 'action' : 'quiet'}
+          />
+        }
+      />
+    </Touchable>
+  );
+}
+
+/** Stays above the list while requests are being ticked. */
+export function ApprovalBar({ userIds, onEnd }: { userIds: string[]; onEnd(): void }) {
+  const { t } = useWords();
+  const announce = useAnnounce();
+  const approval = useApproveMembers();
+  const count = userIds.length;
+
+  async function approve(): Promise<void> {
+    if (announce(await approval.run(userIds), t('members.approvedSeveral', { count }))) onEnd();
+  }
+
+  return (
+    <Row wrap>
+      <Button look="secondary" label={t('common.cancel')} onPress={onEnd} />
+      <Button
+        label={t('members.approveTicked', { count })}
+        disabled={count === 0 && !approval.pending}
+        pending={approval.pending}
+        needsConnection
+        onPress={approve}
+        style={styles.main}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ main: { flexGrow: 1, flexShrink: 1 } });
