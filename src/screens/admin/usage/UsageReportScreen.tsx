@@ -1,5 +1,94 @@
-import { Screen } from '@/screens/shared/Screen';
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import type { MemberUsage, UnitUsage } from '@domain/reports/usage';
+
+import { Emblem } from '@/components/Emblem';
+import { EmptyView } from '@/components/EmptyView';
+import { Item } from '@/components/Item';
+import { Column } from '@/components/Layout';
+import { NotLoaded } from '@/components/Loaded';
+import { ItemPanel, PanelSlice } from '@/components/Panel';
+import { Switcher } from '@/components/Switcher';
+import { Txt } from '@/components/Txt';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useBuilding } from '@/hooks/useBuilding';
+import { useWords } from '@/i18n/Words';
+import { LIST_PADDING, Screen } from '@/screens/shared/Screen';
+import { space } from '@/theme';
+
+import { MonthStepper } from './MonthStepper';
+import { priceOf } from './price';
+import { PriceSheet } from './PriceSheet';
+import { ReportExports } from './ReportExports';
+import { UsageRow } from './UsageRow';
+import { GROUPINGS, type Grouping } from './usageTable';
+import { UsageTotals } from './UsageTotals';
 
 export function UsageReportScreen() {
-  return <Screen title="UsageReport" />;
+  const { t, today, language } = useWords();
+  const { condo } = useBuilding();
+  const [month, setMonth] = useState(today.slice(0, 7));
+  const [grouping, setGrouping] = useState<Grouping>('units');
+  const [isPricing, setPricing] = useState(false);
+  const answer = useAnswer('usageReport', { condoId: condo.id, month });
+  const rows: (UnitUsage | MemberUsage)[] = answer.data?.[grouping] ?? [];
+  const report = rows.length > 0 ? answer.data : undefined;
+  const price = priceOf(condo, language);
+
+  const header = (
+    <Column style={styles.header}>
+      <MonthStepper month={month} onChange={setMonth} />
+      {report && <UsageTotals total={report.total} price={price} />}
+      {answer.data && (
+        <ItemPanel>
+          <Item
+            lead={<Emblem icon="pricetag" tone={price ? 'green' : 'neutral'} />}
+            title={t('reports.price')}
+            detail={price?.rate ?? t('reports.noPrice')}
+            onPress={() => setPricing(true)}
+          />
+        </ItemPanel>
+      )}
+      {report && (
+        <Switcher
+          label={t('reports.grouping')}
+          options={GROUPINGS.map((value) => ({ value, label: t(`reports.by.${value}`) }))}
+          value={grouping}
+          onChange={setGrouping}
+        />
+      )}
+    </Column>
+  );
+  const unused = (
+    <EmptyView drawing="chart" title={t('reports.none')} text={t('reports.noneHint')} />
+  );
+
+  return (
+    <Screen
+      title={t('reports.title')}
+      holdsList
+      footer={report && <ReportExports report={report} month={month} grouping={grouping} />}
+    >
+      <FlatList
+        data={rows}
+        renderItem={({ item, index }) => (
+          <PanelSlice isFirst={index === 0} isLast={index === rows.length - 1}>
+            <UsageRow usage={item} price={price} />
+          </PanelSlice>
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={answer.data ? unused : <NotLoaded resource={answer} />}
+        ListFooterComponent={report && <Txt kind="small">{t('reports.aboutMonth')}</Txt>}
+        ListFooterComponentStyle={styles.footer}
+        contentContainerStyle={LIST_PADDING}
+      />
+      {isPricing && <PriceSheet onClose={() => setPricing(false)} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { marginBottom: space[3] },
+  footer: { marginTop: space[3] },
+});
