@@ -1,3 +1,4 @@
+import { isCountedNoShow } from './noShows';
 import { maxKwh } from '../booking/chargers';
 import type { Charger } from '../model/building';
 import type { Membership } from '../model/people';
@@ -44,8 +45,8 @@ const add = <T extends Usage>(sum: T, usage: Usage): T => ({
 });
 
 function usageOf(reservation: Reservation, charger: Charger | undefined): Usage | null {
-  const { status, excused, checkInAt, checkOutAt, kWh } = reservation;
-  if (status === 'no_show') return excused ? null : { ...NO_USAGE, noShows: 1 };
+  const { checkInAt, checkOutAt, kWh } = reservation;
+  if (isCountedNoShow(reservation)) return { ...NO_USAGE, noShows: 1 };
   if (checkInAt === null || checkOutAt === null) return null;
   const minutes = minutesOf({ start: checkInAt, end: checkOutAt });
   const estimatedKwh = kWh === null && charger ? maxKwh(charger, minutes) : 0;

@@ -1,7 +1,9 @@
 import { DELETED_USER } from '@domain/model/people';
 
 import { useWords } from '@/i18n/Words';
+import * as own from '@/services/queries/own';
 import * as roster from '@/services/queries/roster';
+import { useOffline } from '@/stores/connection';
 
 import { useBuilding } from './useBuilding';
 import { useLiveDocument } from './useLive';
@@ -20,14 +22,21 @@ export function usePerson(userId: string | null): Person {
   const { condo } = useBuilding();
   const isDeleted = userId === DELETED_USER;
   const source = userId && !isDeleted ? roster.member(condo.id, userId) : null;
-  const { data: member, status } = useLiveDocument(source);
+  const { data: member, failed } = useLiveDocument(source);
+  const isOffline = useOffline();
 
   if (!member) {
-    const unnamed = status === 'connecting' ? '…' : t('schedule.someone');
+    const unnamed = member === undefined && !failed && !isOffline ? '…' : t('schedule.someone');
     const name = isDeleted ? t('common.deletedAccount') : unnamed;
     return { name, unitAndPlate: '', isKnown: false };
   }
   const { name, unit, plate } = member;
-  const unitAndPlate = [unit && t('schedule.unit', { unit }), plate].filter(Boolean).join(' · ');
+  const unitAndPlate = [unit && t('members.unit', { unit }), plate].filter(Boolean).join(' · ');
   return { name, unitAndPlate, isKnown: true };
+}
+
+/** Whose a reservation is. Occupancy, which every member reads, does not say. */
+export function useDriver(reservationId: string | undefined): Person {
+  const reservation = useLiveDocument(reservationId ? own.reservation(reservationId) : null);
+  return usePerson(reservation.data?.userId ?? null);
 }

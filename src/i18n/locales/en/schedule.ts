@@ -14,7 +14,6 @@ export const schedule = {
   showAll: 'Show all reservations',
 
   someone: 'A member',
-  unit: 'Unit {{unit}}',
   offered: 'On offer',
   overstaying: 'Overstay',
   excused: 'Excused',

@@ -16,7 +16,6 @@ export const schedule: typeof english.schedule = {
   showAll: 'Ver todas as reservas',
 
   someone: 'Um membro',
-  unit: 'Unid. {{unit}}',
   offered: 'Oferecida',
   overstaying: 'Excedida',
   excused: 'Abonada',

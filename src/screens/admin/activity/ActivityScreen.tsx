@@ -1,5 +1,24 @@
-import { Screen } from '@/screens/shared/Screen';
+import { EmptyView } from '@/components/EmptyView';
+import { useActivity } from '@/hooks/useOversight';
+import { useWords } from '@/i18n/Words';
+import { DayList } from '@/screens/admin/schedule/DayList';
+import { LIST_PADDING, Screen } from '@/screens/shared/Screen';
+
+import { ActivityItem } from './ActivityItem';
 
 export function ActivityScreen() {
-  return <Screen title="Activity" />;
+  const { t } = useWords();
+  return (
+    <Screen title={t('activity.title')} holdsList>
+      <DayList
+        pages={useActivity()}
+        timeOf={({ createdAt }) => createdAt}
+        renderRow={(entry) => <ActivityItem entry={entry} />}
+        empty={
+          <EmptyView drawing="clock" title={t('activity.none')} text={t('activity.noneHint')} />
+        }
+        padding={LIST_PADDING}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Emblem } from '@/components/Emblem';
+import type { IconName } from '@/components/Icon';
+import { Item } from '@/components/Item';
+import { Row } from '@/components/Layout';
+import { ItemPanel } from '@/components/Panel';
+import { Txt } from '@/components/Txt';
+import type { SetUpStep } from '@/hooks/useSetUp';
+import { useWords } from '@/i18n/Words';
+import { corner, space, themed } from '@/theme';
+
+import { PresetSheet } from './PresetSheet';
+
+const STEPS: [SetUpStep, IconName][] = [
+  ['charger', 'flash-outline'],
+  ['rules', 'options-outline'],
+  ['posters', 'qr-code-outline'],
+  ['neighbours', 'people-outline'],
+];
+
+export function SetUpChecklist({ done }: { done: Record<SetUpStep, boolean> }) {
+  const navigation = useNavigation();
+  const { t } = useWords();
+  const styles = useStyles();
+  const [isChoosingRules, setChoosingRules] = useState(false);
+  const doneCount = STEPS.filter(([step]) => done[step]).length;
+
+  const openChargers = () => navigation.navigate('Home', { screen: 'Chargers' });
+  const take: Record<SetUpStep, () => void> = {
+    charger: openChargers,
+    rules: () => (done.rules ? navigation.navigate('Rules') : setChoosingRules(true)),
+    posters: openChargers,
+    neighbours: () => navigation.navigate('Home', { screen: 'Members' }),
+  };
+
+  return (
+    <>
+      <View style={styles.card}>
+        <Txt kind="overline" colour="nightLabel">
+          {t('setUp.progress', { done: doneCount, total: STEPS.length })}
+        </Txt>
+        <Txt kind="title" colour="nightHeading" role="heading" aria-level={2}>
+          {t('setUp.title')}
+        </Txt>
+        <Txt colour="nightBody">{t('setUp.pitch')}</Txt>
+        <Row gap={1} aria-hidden style={styles.progress}>
+          {STEPS.map(([step], index) => (
+            <View key={step} style={[styles.segment, index < doneCount && styles.filled]} />
+          ))}
+        </Row>
+      </View>
+      <ItemPanel>
+        {STEPS.map(([step, icon]) => (
+          <Item
+            key={step}
+            lead={done[step] ? <Emblem icon="checkmark" /> : <Emblem icon={icon} tone="neutral" />}
+            title={t(`setUp.step.${step}`)}
+            titleColour={done[step] ? 'quiet' : undefined}
+            detail={t(done[step] ? 'common.done' : `setUp.hint.${step}`)}
+            onPress={take[step]}
+          />
+        ))}
+      </ItemPanel>
+      {isChoosingRules && <PresetSheet onClose={() => setChoosingRules(false)} />}
+    </>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  card: {
+    gap: space[1],
+    padding: space[4],
+    borderRadius: corner.panel,
+    backgroundColor: palette.night,
+  },
+  progress: { marginTop: space[2] },
+  segment: { flex: 1, height: 6, borderRadius: corner.pill, backgroundColor: palette.nightVeil },
+  filled: { backgroundColor: palette.nightAction },
+}));
