@@ -10,6 +10,7 @@ const TRANSPILED = [
   '@firebase',
   '@bugsnag',
   'nanoid',
+  'csv-stringify',
 ];
 
 const shared = {

@@ -48,7 +48,7 @@ export const withinMaxDuration: Check<Setting> = ({ rules }, slot) =>
     ? null
     : { reason: 'too_long', limitMin: rules.maxDurationMin };
 
-const withinMaxDaytime: Check<Setting> = (setting, slot) => {
+export const withinMaxDaytime: Check<Setting> = (setting, slot) => {
   const { maxDaytimeMin, daytimeFrom, daytimeTo } = setting.rules;
   return maxDaytimeMin === null || withinDaytimeCap(setting, slot)
     ? null
@@ -69,7 +69,7 @@ export const withinHorizon: Check<Setting> = (setting, slot) =>
     ? null
     : { reason: 'beyond_horizon', limit: setting.rules.advanceDays, at: horizon(setting) };
 
-const withinOpenHours: Check<Setting> = (setting, slot) =>
+export const withinOpenHours: Check<Setting> = (setting, slot) =>
   totalMinutes(openHours(setting, slot)) === minutesOf(slot)
     ? null
     : { reason: 'outside_hours', from: setting.rules.openFrom, to: setting.rules.openTo };

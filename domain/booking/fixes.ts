@@ -13,13 +13,15 @@ export interface Selection {
   durationMin: number;
 }
 
-/** A slot that is too long, or runs into something, does not get better by growing. */
+/** Halves the range: past half an hour, a slot that fails does not get better by growing. */
 function longestWhere(start: Instant, isFine: (slot: Interval) => boolean): number {
-  let minutes = 0;
-  while (minutes < DURATION_BOUNDS.max && isFine(lasting(start, minutes + SLOT_MINUTES))) {
-    minutes += SLOT_MINUTES;
+  let [fine, tooLong] = [0, DURATION_BOUNDS.max / SLOT_MINUTES + 1];
+  while (tooLong - fine > 1) {
+    const cells = Math.ceil((fine + tooLong) / 2);
+    if (isFine(lasting(start, cells * SLOT_MINUTES))) fine = cells;
+    else tooLong = cells;
   }
-  return minutes;
+  return fine * SLOT_MINUTES;
 }
 
 /** The longest duration that can be had from `start`, or 0. */

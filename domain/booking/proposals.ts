@@ -18,7 +18,9 @@ import {
   notBlocked,
   withinDailyLimit,
   withinHorizon,
+  withinMaxDaytime,
   withinMaxDuration,
+  withinOpenHours,
   withinUpcomingLimit,
   type Standing,
 } from './checks';
@@ -50,6 +52,15 @@ export const searchWindow = (setting: Setting, wish: Wish): Interval => ({
   end: Math.min(floorToSlot(wish.latestEnd), horizon(setting) + wish.durationMin * MINUTE),
 });
 
+function findHoursBreach(setting: Setting, wish: Wish, first: Interval): Refusal | null {
+  let breach = withinOpenHours(setting, first);
+  for (const slot of slotsIn(openHours(setting, searchWindow(setting, wish)), wish.durationMin)) {
+    breach = withinMaxDaytime(setting, slot);
+    if (!breach) break;
+  }
+  return breach;
+}
+
 /** What makes a wish impossible however empty the garage is. */
 export function findWishBreach(standing: Standing, wish: Wish): Refusal | null {
   const { earliestStart, latestEnd, durationMin } = wish;
@@ -61,7 +72,10 @@ export function findWishBreach(standing: Standing, wish: Wish): Refusal | null {
   }
   const first = lasting(start, durationMin);
   return (
-    notBlocked(standing) ?? withinMaxDuration(standing, first) ?? withinHorizon(standing, first)
+    notBlocked(standing) ??
+    withinMaxDuration(standing, first) ??
+    withinHorizon(standing, first) ??
+    findHoursBreach(standing, wish, first)
   );
 }
 

@@ -21,7 +21,9 @@ export const LIMITS = {
   pricePerKwh: 100,
 };
 
+// A check that valibot has no name for carries its reason as its message.
 const OFF_GRID: Reason = 'field_off_grid';
+const NOT_EMAIL: Reason = 'email_invalid';
 
 const trimmed = (limit: number) => v.pipe(v.string(), v.trim(), v.maxLength(limit));
 
@@ -38,7 +40,12 @@ export const plate = v.pipe(
   optionalText(LIMITS.plate),
   v.transform((text) => text?.toUpperCase() ?? null),
 );
-export const email = v.pipe(requiredText(254), v.toLowerCase(), v.rfcEmail());
+export const email = v.pipe(
+  requiredText(254),
+  v.toLowerCase(),
+  v.rfcEmail(NOT_EMAIL),
+  v.regex(/@.+\../, NOT_EMAIL),
+);
 export const password = v.pipe(v.string(), v.minLength(LIMITS.passwordMin), v.maxLength(128));
 export const timeZone = v.pipe(requiredText(LIMITS.name), v.check(isTimeZone));
 
@@ -97,14 +104,14 @@ const REASON_BY_ISSUE: Record<string, Reason> = {
   gt_value: 'field_not_above',
   max_value: 'field_too_high',
   multiple_of: 'field_step',
-  rfc_email: 'email_invalid',
 };
 
 /** Names the field and its limit, for the form and the server alike. */
 export function refusalFor(issue: v.BaseIssue<unknown>): Refusal {
   const keys = (issue.path ?? []).map(({ key }) => key).filter((key) => typeof key === 'string');
   const field = keys.at(-1)?.slice(0, LIMITS.name) ?? 'request';
-  if (issue.message === OFF_GRID) return { reason: OFF_GRID, field };
+  const named = [OFF_GRID, NOT_EMAIL].find((reason) => reason === issue.message);
+  if (named) return { reason: named, field };
   if (issue.input === undefined || issue.input === null) return { reason: 'field_required', field };
   const reason = REASON_BY_ISSUE[issue.type] ?? 'field_invalid';
   return typeof issue.requirement === 'number'

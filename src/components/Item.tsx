@@ -18,6 +18,8 @@ interface ItemProps {
   spokenTrail?: string;
   /** Buttons of their own, beside the row's tap area. They drop below it when room runs out. */
   actions?: ReactNode;
+  /** Drawn under the detail. */
+  children?: ReactNode;
   onPress?: () => void;
 }
 
@@ -32,6 +34,7 @@ export function Item(props: ItemProps) {
           {title}
         </Txt>
         {Boolean(detail) && <Txt kind="small">{detail}</Txt>}
+        {props.children}
       </View>
       {trail ?? (onPress && !actions && <Icon name="chevron-forward" size={18} colour="quiet" />)}
     </>

@@ -32,6 +32,9 @@ const DragToDismiss = sheetGestures.component('DragToDismiss');
 
 const TRAVEL = 480;
 
+/** False while another screen lies over the one that a sheet belongs to. */
+export const InFrontContext = createContext(true);
+
 const CoverContext = createContext<((isCovered: boolean) => void) | null>(null);
 
 /** Tells the sheet beneath, if there is one, to hide from screen readers meanwhile. */
@@ -70,6 +73,7 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
 
   return (
     <Modal
+      visible={use(InFrontContext)}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

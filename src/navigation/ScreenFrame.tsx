@@ -2,14 +2,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { Suspense, type PropsWithChildren } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { InFrontContext } from '@/components/Sheet';
 import { Launch } from '@/screens/shared/Launch';
 
 /** Waits for a screen's code, and keeps a covered screen out of a browser's tab order. */
 export function ScreenFrame({ children }: PropsWithChildren) {
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const isFocused = useIsFocused();
+  const isHidden = !isFocused && Platform.OS === 'web';
   return (
     <View style={isHidden ? styles.hidden : styles.shown}>
-      <Suspense fallback={<Launch />}>{children}</Suspense>
+      <InFrontContext value={isFocused}>
+        <Suspense fallback={<Launch />}>{children}</Suspense>
+      </InFrontContext>
     </View>
   );
 }

@@ -15,8 +15,9 @@ export function confirmByTouch(): void {
   notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
 }
 
+// NetInfo's own probe would call a Google host. Firestore already tells us what can be reached.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 export function watchNetwork(listener: (hasNetwork: boolean) => void): Stop {
-  // NetInfo's own probe would call a Google host. Firestore already tells us what can be reached.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
   return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
 }

@@ -58,7 +58,7 @@ export class Feed<C extends Collection> {
     return () => {
       this.readers.delete(reader);
       // One render often drops a feed in one place and takes it up in another.
-      queueMicrotask(() => {
+      void Promise.resolve().then(() => {
         if (!this.isInUse) this.stop();
       });
     };

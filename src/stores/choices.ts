@@ -19,12 +19,13 @@ interface Choices {
   scheme: Scheme | null;
   /** By condominium. */
   chargerFilters: Record<string, ChargerFilter>;
+  postersPrinted: Record<string, true>;
 }
 
 /** What the person has chosen on this phone. */
 export const useChoices = create<Choices>()(
   persist(
-    (): Choices => ({ language: null, scheme: null, chargerFilters: {} }),
+    (): Choices => ({ language: null, scheme: null, chargerFilters: {}, postersPrinted: {} }),
     keptOnDevice<Choices>('choices', 1),
   ),
 );

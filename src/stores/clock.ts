@@ -1,6 +1,6 @@
 // The server's clock as the app knows it. No deadline is judged on the phone's own.
 import { useSyncExternalStore } from 'react';
-import { createStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import { MINUTE, SECOND, type Instant } from '@domain/time/units';
@@ -15,6 +15,8 @@ interface Skew {
 const skew = createStore<Skew>()(persist(() => ({ offset: 0 }), keptOnDevice<Skew>('clock', 1)));
 
 export const serverNow = (): Instant => Date.now() + skew.getState().offset;
+
+export const useClockOffset = (): number => useStore(skew, ({ offset }) => offset);
 
 /** A slow request is slow on its way in, through a cold start, so the answer is taken as fresh. */
 export function setServerNow(now: Instant): void {

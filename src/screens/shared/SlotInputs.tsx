@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 
 import { DURATION_BOUNDS } from '@domain/rules';
 import { SLOT, type Instant } from '@domain/time/units';
@@ -17,7 +17,8 @@ interface SlotInputProps {
 }
 
 /** An instant: the steps carry it past midnight, and the picker keeps it on its day. */
-export const TimeInput = memo(function TimeInput({ label, value, min, onChange }: SlotInputProps) {
+export const TimeInput = memo(function TimeInput(props: PropsWithChildren<SlotInputProps>) {
+  const { label, value, min, onChange, children } = props;
   const { timeZone } = useWords();
   const pick = (time: string): Instant => instantAt(dayOf(value, timeZone), time, timeZone);
   return (
@@ -29,6 +30,7 @@ export const TimeInput = memo(function TimeInput({ label, value, min, onChange }
           onChange={(time) => onChange(pick(time))}
         />
       </Stepper>
+      {children}
     </Labelled>
   );
 });

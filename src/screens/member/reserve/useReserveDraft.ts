@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { usualDuration } from '@domain/booking/again';
 import { inService } from '@domain/booking/chargers';
 import { findBreach, leavingOut, purposeOfEdit, type Situation } from '@domain/booking/checks';
 import { longestFrom, suggestFix, type Selection } from '@domain/booking/fixes';
@@ -10,8 +11,6 @@ import { dayInterval, dayOf, shiftDay } from '@domain/time/zone';
 import { useBuilding, useStanding } from '@/hooks/useBuilding';
 import { useSpansFrom } from '@/hooks/useOccupancy';
 import type { ReserveRequest } from '@/stores/reserveSheet';
-
-const DEFAULT_DURATION_MIN = 60;
 
 interface Draft extends Omit<ReserveRequest, 'editing'> {
   /** These inputs have been seen to be bookable, so an overlap means that a neighbour was quicker. */
@@ -31,8 +30,7 @@ export function useReserveDraft({ editing, ...request }: ReserveRequest, first: 
     leavingOut({ ...standing, charger, spans: spans?.get(charger.id) ?? [] }, editing?.id ?? '');
   const situation = situationOn(chargerById.get(chargerId) ?? first);
   const longest = longestFrom(situation, start);
-  const usual = membership.lastDurationMin ?? DEFAULT_DURATION_MIN;
-  const durationMin = draft.durationMin ?? Math.min(usual, longest || usual);
+  const durationMin = draft.durationMin ?? usualDuration(membership, longest);
   const selection: Selection = { chargerId, start, durationMin };
   const slot = lasting(start, durationMin);
   const breach = findBreach(situation, slot, editing && purposeOfEdit(editing, slot));
