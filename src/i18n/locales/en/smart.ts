@@ -1,1 +1,17 @@
-export const smart = {};
+export const smart = {
+  when: 'When',
+  preset: { soon: 'As soon as possible', tonight: 'Tonight', tomorrow: 'Tomorrow' },
+  adjust: 'Adjust',
+  earliestStart: 'Earliest start',
+  latestEnd: 'Latest end',
+  dayOf: '{{label}}, day: {{day}}',
+  anyConnector: 'Any',
+  reason: { earliest: 'Earliest start', later: '{{duration}} later', usual: 'Your usual charger' },
+  book: 'Book',
+  bookSlot: 'Book {{charger}}, {{slot}}',
+  noFit: 'No slot fits. Join the queue?',
+  noFitHint: 'When a time like this comes free, it is offered to the queue first.',
+  atLimit: 'You are at your limit',
+  blocked: 'Booking is blocked for now',
+  seeMine: 'See my reservations',
+};

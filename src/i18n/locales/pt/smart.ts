@@ -1,3 +1,23 @@
 import type * as english from '../en/smart';
 
-export const smart: typeof english.smart = {};
+export const smart: typeof english.smart = {
+  when: 'Quando',
+  preset: { soon: 'O quanto antes', tonight: 'Esta noite', tomorrow: 'Amanhã' },
+  adjust: 'Ajustar',
+  earliestStart: 'Começar a partir de',
+  latestEnd: 'Terminar até',
+  dayOf: '{{label}}, dia: {{day}}',
+  anyConnector: 'Qualquer',
+  reason: {
+    earliest: 'Começa mais cedo',
+    later: '{{duration}} depois',
+    usual: 'Sua vaga de sempre',
+  },
+  book: 'Reservar',
+  bookSlot: 'Reservar {{charger}}, {{slot}}',
+  noFit: 'Nenhum horário serve. Entrar na fila?',
+  noFitHint: 'Quando um horário assim fica livre, ele é oferecido primeiro à fila.',
+  atLimit: 'Você está no seu limite',
+  blocked: 'Reservas bloqueadas por enquanto',
+  seeMine: 'Ver minhas reservas',
+};

@@ -1,5 +1,38 @@
+import { Loaded } from '@/components/Loaded';
+import { useProposals } from '@/hooks/useProposals';
+import { useWords } from '@/i18n/Words';
 import { Screen } from '@/screens/shared/Screen';
+import { ZoneNote } from '@/screens/shared/StandingNotes';
+
+import { NoProposals } from './NoProposals';
+import { ProposalCard } from './ProposalCard';
+import { ProposalReasons } from './ProposalReasons';
+import { useProposalBooking } from './useProposalBooking';
+import { useWishDraft } from './useWishDraft';
+import { WishForm } from './WishForm';
 
 export function SmartScreen() {
-  return <Screen title="Smart" />;
+  const { t } = useWords();
+  const draft = useWishDraft();
+  const proposals = useProposals(draft.wish);
+  const booking = useProposalBooking(proposals);
+  return (
+    <Screen title={t('availability.smart')}>
+      <WishForm draft={draft} />
+      <ZoneNote />
+      {proposals.refusal || proposals.data?.length === 0 ? (
+        <NoProposals wish={draft.wish} refusal={proposals.refusal} />
+      ) : (
+        <Loaded resource={proposals}>
+          {(best) =>
+            best.map((proposal, rank) => (
+              <ProposalCard key={rank} proposal={proposal} isBest={rank === 0} booking={booking}>
+                <ProposalReasons proposal={proposal} among={best} />
+              </ProposalCard>
+            ))
+          }
+        </Loaded>
+      )}
+    </Screen>
+  );
 }

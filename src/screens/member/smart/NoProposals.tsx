@@ -1,0 +1,40 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import type { Wish } from '@domain/booking/proposals';
+import { queueWishFrom } from '@domain/booking/wishes';
+
+import { Button } from '@/components/Button';
+import { EmptyView } from '@/components/EmptyView';
+import { FailureNote } from '@/components/FailureNote';
+import type { Failure } from '@/hooks/useAction';
+import { useWords } from '@/i18n/Words';
+
+/** These are about the member, not about what was entered. */
+const STANDING_REASONS: Failure['reason'][] = ['blocked', 'daily_limit', 'upcoming_limit'];
+
+/** Says what leaves no proposal: a full garage, a limit, or the wish itself. */
+export function NoProposals({ wish, refusal }: { wish: Wish; refusal: Failure | null }) {
+  const navigation = useNavigation();
+  const { t, format } = useWords();
+  const openQueue = () =>
+    navigation.dispatch(StackActions.replace('Queue', { wish: queueWishFrom(wish) }));
+  const openMine = () => navigation.navigate('Home', { screen: 'Reservations' }, { pop: true });
+
+  if (!refusal) {
+    return (
+      <EmptyView drawing="people" title={t('smart.noFit')} text={t('smart.noFitHint')}>
+        <Button label={t('availability.joinQueue')} onPress={openQueue} />
+      </EmptyView>
+    );
+  }
+  if (!STANDING_REASONS.includes(refusal.reason)) return <FailureNote failure={refusal} />;
+  return (
+    <EmptyView
+      drawing="calendar"
+      title={t(refusal.reason === 'blocked' ? 'smart.blocked' : 'smart.atLimit')}
+      text={format.failure(refusal)}
+    >
+      <Button look="secondary" label={t('smart.seeMine')} onPress={openMine} />
+    </EmptyView>
+  );
+}
