@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { cancellable } from '@domain/garage';
 import type { Membership } from '@domain/model/people';
 
 import { Emblem } from '@/components/Emblem';
@@ -8,7 +9,6 @@ import { ItemPanel } from '@/components/Panel';
 import { useUserId } from '@/hooks/useServices';
 import { useWords } from '@/i18n/Words';
 import { useNow } from '@/stores/clock';
-import { cancellable } from '@domain/garage';
 
 import { ConfirmCall } from '../ConfirmCall';
 
