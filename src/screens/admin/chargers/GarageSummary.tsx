@@ -1,0 +1,57 @@
+import { StyleSheet } from 'react-native';
+
+import { inService } from '@domain/booking/chargers';
+import type { ChargerNow } from '@domain/booking/grid';
+
+import { Button } from '@/components/Button';
+import { Figure, Figures } from '@/components/Figure';
+import { Column, Row } from '@/components/Layout';
+import { Panel } from '@/components/Panel';
+import { RoundButton } from '@/components/RoundButton';
+import { useBuilding } from '@/hooks/useBuilding';
+import { useWords } from '@/i18n/Words';
+import { space } from '@/theme';
+
+import { usePosters } from './usePosters';
+
+export function GarageSummary({ states, onAdd }: { states: ChargerNow[]; onAdd(): void }) {
+  const { t } = useWords();
+  const { chargers } = useBuilding();
+  const posters = usePosters();
+  const working = chargers.filter(inService).length;
+  const countOf = (...wanted: ChargerNow[]) =>
+    String(states.filter((state) => wanted.includes(state)).length);
+  const figures = [
+    { label: t('chargers.inService'), value: `${working}/${chargers.length}` },
+    { label: t('chargers.free'), value: countOf('free') },
+    { label: t('common.chargerNow.inUse'), value: countOf('inUse', 'stillOccupied') },
+  ];
+  return (
+    <Column style={styles.summary}>
+      <Figures>
+        {figures.map((figure) => (
+          <Panel key={figure.label} style={styles.tile}>
+            <Figure {...figure} />
+          </Panel>
+        ))}
+      </Figures>
+      <Row>
+        <Column fill>
+          <Button icon="add" label={t('chargers.add')} needsConnection onPress={onAdd} />
+        </Column>
+        <RoundButton
+          icon="print-outline"
+          label={t('chargers.printAll')}
+          pending={posters.pending}
+          disabled={working === 0}
+          onPress={posters.print}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { marginBottom: space[3] },
+  tile: { flexGrow: 1, minWidth: '30%', padding: space[3] },
+});
