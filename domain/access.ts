@@ -16,8 +16,8 @@ export function groupMemberships(memberships: readonly Membership[], now: Instan
   };
 }
 
-/** Reads `plugturn://join/CODE` and `https://host/join/CODE` alike. */
-export function inviteCodeIn(link: string): string | null {
-  const code = tidyCode(/\/join\/([a-z\d-]+)\/?(?:$|[?#])/i.exec(link)?.[1] ?? '');
+/** Finds `plugturn://join/CODE` or `https://host/join/CODE`, alone or in a pasted message. */
+export function inviteCodeIn(text: string): string | null {
+  const code = tidyCode(/\/join\/([a-z\d-]+)/i.exec(text)?.[1] ?? '');
   return code.length === INVITE_CODE_LENGTH ? code : null;
 }

@@ -13,8 +13,9 @@ export interface ZoneGroup {
 
 export interface ZoneMatch {
   timeZone: string;
+  city: string;
   country: string;
-  cities: readonly string[];
+  otherCities: string[];
 }
 
 const MAX_MATCHES = 20;
@@ -36,6 +37,14 @@ function zoneFor({ name, group }: ZoneGroup, wanted: string, current: string): s
   return zones.find((zone) => fold(zoneCity(zone)).includes(wanted)) ?? name;
 }
 
+function describe({ mainCities, countryName }: ZoneGroup, timeZone: string): ZoneMatch {
+  // A zone's name has no accents, but the list of cities does.
+  const plain = zoneCity(timeZone);
+  const city = mainCities.find((each) => fold(each) === fold(plain)) ?? plain;
+  const otherCities = mainCities.filter((each) => each !== city);
+  return { timeZone, city, country: countryName, otherCities };
+}
+
 /** By city, country or zone name. The current zone leads, then its country, then the nearest. */
 export function searchZones(
   groups: readonly ZoneGroup[],
@@ -53,10 +62,6 @@ export function searchZones(
     .filter((each) => searchText(each).includes(wanted))
     .sort((a, b) => distance(a) - distance(b))
     .slice(0, MAX_MATCHES)
-    .map((each) => ({
-      timeZone: zoneFor(each, wanted, current),
-      country: each.countryName,
-      cities: each.mainCities,
-    }))
+    .map((each) => describe(each, zoneFor(each, wanted, current)))
     .filter(({ timeZone }) => isTimeZone(timeZone));
 }

@@ -32,7 +32,7 @@ export function useCodeSending() {
 
 export type CodeSending = ReturnType<typeof useCodeSending>;
 
-/** Where the code cost the account its password, it stops to say so until `proceed` is run. */
+/** Where the code cost the account its password, it holds the token so that this can be said. */
 export function useCodeSignIn() {
   const { auth, call } = useServices();
   const [heldToken, hold] = useState<string | null>(null);
@@ -41,6 +41,10 @@ export function useCodeSignIn() {
     if (passwordRemoved) hold(token);
     else await auth.signInWithToken(token);
   });
-  const proceed = useAction((token: string) => auth.signInWithToken(token));
-  return { verify, heldToken, proceed };
+  return { verify, heldToken };
+}
+
+export function useTokenSignIn(token: string) {
+  const { auth } = useServices();
+  return useAction(() => auth.signInWithToken(token));
 }

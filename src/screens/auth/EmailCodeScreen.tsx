@@ -4,7 +4,6 @@ import * as v from 'valibot';
 
 import { requests } from '@domain/contract/requests';
 
-import { Callout } from '@/components/Callout';
 import { useCodeSending, useCodeSignIn } from '@/hooks/useEmailCode';
 import { useForm } from '@/hooks/useForm';
 import { useWords } from '@/i18n/Words';
@@ -14,6 +13,7 @@ import { showToast } from '@/stores/toast';
 import { EmailInput, NewPasswordInput } from './AccountInputs';
 import { CodeStep } from './CodeStep';
 import { FormScreen } from './FormScreen';
+import { PasswordRemoved } from './PasswordRemoved';
 
 const SCHEMAS = {
   signIn: v.pick(requests.verifyEmailCode, ['email']),
@@ -27,7 +27,7 @@ export function EmailCodeScreen({ route }: ScreenProps<'EmailCode'>) {
   const { t } = useWords();
   const password = useRef<TextInput>(null);
   const sending = useCodeSending();
-  const { verify, heldToken, proceed } = useCodeSignIn();
+  const { verify, heldToken } = useCodeSignIn();
   const [asked, setAsked] = useState<{ email: string; newPassword?: string | null } | null>(null);
   const form = useForm({
     schema: SCHEMAS[purpose],
@@ -40,20 +40,7 @@ export function EmailCodeScreen({ route }: ScreenProps<'EmailCode'>) {
     },
   });
 
-  if (heldToken) {
-    const onPress = () => void proceed.run(heldToken);
-    return (
-      <FormScreen
-        title={t('emailCode.signIn.title')}
-        heading={t('emailCode.passwordRemoved.heading')}
-        intro={t('emailCode.passwordRemoved.intro')}
-        failure={proceed.failure}
-        submit={{ label: t('auth.continue'), pending: proceed.pending, onPress }}
-      >
-        <Callout tone="green" text={t('emailCode.passwordRemoved.tip')} />
-      </FormScreen>
-    );
-  }
+  if (heldToken) return <PasswordRemoved token={heldToken} />;
 
   if (asked) {
     const run = async (code: string) => {

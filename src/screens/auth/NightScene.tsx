@@ -1,9 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { corner, themed, usePalette } from '@/theme';
-
-const SCENE = { width: 360, height: 228 };
 
 /** A floor a line, with `o` for a lit window. */
 const FLOORS = ['.o..', 'o..o', '..o.', 'oo..', '...o', '.o..'];
@@ -18,7 +16,13 @@ export function NightScene() {
     usePalette();
   return (
     <View aria-hidden style={styles.scene}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${SCENE.width} ${SCENE.height}`}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 360 232"
+        preserveAspectRatio="xMidYMax meet"
+        style={StyleSheet.absoluteFill}
+      >
         <Path
           d="M112 172V72h46V48h42v48h30V78h40v26h34V84h36v88z"
           fill={nightVeil}
@@ -26,7 +30,7 @@ export function NightScene() {
         />
         <Path d="M312 24a15 15 0 1 0 15 21 13 13 0 0 1-15-21z" fill={nightBody} />
         <Path
-          d="M134 30h0M222 26h0M256 52h0M280 22h0M340 62h0"
+          d="M134 30h0M222 26h0M256 52h0M280 22h0M340 62h0M172 4h0M96-8h0M38-26h0M204-34h0M296-14h0M132-52h0M332-58h0M250-76h0M64-84h0"
           stroke={nightBody}
           strokeWidth={2.5}
           strokeLinecap="round"
@@ -70,7 +74,7 @@ export function NightScene() {
             <Circle cx={x} cy={159} r={9} fill={nightBody} stroke={brand} strokeWidth={7} />
           </G>
         ))}
-        <Path d="M0 172.5h360" stroke={nightVeil} />
+        <Path d="M-240 172.5h840" stroke={nightVeil} />
 
         {[...HOURS].map(
           (hour, index) =>
@@ -101,9 +105,10 @@ export function NightScene() {
 }
 
 const useStyles = themed((palette) => ({
+  // A taller phone shows more sky.
   scene: {
-    width: '100%',
-    aspectRatio: SCENE.width / SCENE.height,
+    flexGrow: 1,
+    minHeight: 150,
     borderRadius: corner.sheet,
     backgroundColor: palette.night,
     overflow: 'hidden',

@@ -50,7 +50,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </Row>
         <Column gap={4} style={styles.pitch}>
           <NightScene />
-          <Txt kind="display" role="heading" maxFontSizeMultiplier={1.3}>
+          <Txt kind="display" role="heading" maxFontSizeMultiplier={1.3} style={styles.motto}>
             {t('welcome.motto')}
           </Txt>
           <Column>
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, gap: space[3], paddingHorizontal: space[4], paddingTop: space[3] },
   name: { flexGrow: 1 },
-  pitch: { flexGrow: 1, justifyContent: 'space-evenly' },
+  pitch: { flexGrow: 1 },
+  motto: { marginTop: space[1] },
   actions: { padding: space[4] },
 });

@@ -3,10 +3,10 @@ import { useState } from 'react';
 
 import type { Membership } from '@domain/model/people';
 
+import { Button } from '@/components/Button';
 import { Emblem } from '@/components/Emblem';
 import { Icon } from '@/components/Icon';
 import { Item } from '@/components/Item';
-import { RoundButton } from '@/components/RoundButton';
 import { useWords } from '@/i18n/Words';
 import { useSession } from '@/stores/session';
 
@@ -44,9 +44,12 @@ export function PendingItem({ membership }: MembershipItemProps) {
         title={membership.condoName}
         detail={t('waiting.pendingTitle')}
         actions={
-          <RoundButton
-            icon="close"
-            label={t('waiting.withdrawFrom', { name: membership.condoName })}
+          <Button
+            look="secondary"
+            compact
+            needsConnection
+            label={t('waiting.withdrawShort')}
+            spokenLabel={t('waiting.withdrawFrom', { name: membership.condoName })}
             onPress={() => setWithdrawing(true)}
           />
         }

@@ -1,7 +1,7 @@
 import ZONE_GROUPS from '@vvo/tzdb/raw-time-zones.json';
 
 import { offsetLabel } from '@domain/time/labels';
-import { searchZones, zoneCity } from '@domain/time/zoneSearch';
+import { searchZones } from '@domain/time/zoneSearch';
 
 import { EmptyView } from '@/components/EmptyView';
 import { Icon } from '@/components/Icon';
@@ -27,14 +27,14 @@ export function ZoneList({ search, current, onChoose }: ZoneListProps) {
   }
   return (
     <Divided>
-      {matches.map(({ timeZone, country, cities }) => {
+      {matches.map(({ timeZone, city, country, otherCities }) => {
         const offset = offsetLabel(now, timeZone);
         const isCurrent = timeZone === current;
         return (
           <Item
             key={timeZone}
-            title={`${zoneCity(timeZone)}, ${country}`}
-            detail={cities.join(', ')}
+            title={`${city}, ${country}`}
+            detail={otherCities.join(', ')}
             trail={
               <Row gap={1}>
                 {isCurrent && <Icon name="checkmark-circle" colour="action" />}

@@ -45,6 +45,7 @@ export const waiting = {
   rejected: 'If that seems wrong, talk to the administrator of {{name}}.',
   toPicker: 'See your condominiums',
   withdraw: 'Withdraw request',
+  withdrawShort: 'Withdraw',
   withdrawFrom: 'Withdraw your request to {{name}}',
   withdrawTitle: 'Withdraw your request?',
   withdrawBody:

@@ -46,6 +46,7 @@ export const waiting: typeof english.waiting = {
   rejected: 'Se parecer um engano, fale com o administrador de {{name}}.',
   toPicker: 'Ver seus condomínios',
   withdraw: 'Retirar pedido',
+  withdrawShort: 'Retirar',
   withdrawFrom: 'Retirar seu pedido para {{name}}',
   withdrawTitle: 'Retirar seu pedido?',
   withdrawBody:
