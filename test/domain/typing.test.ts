@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+
+import * as field from '@domain/contract/fields';
+import { requests } from '@domain/contract/requests';
+import { RULE_PRESETS } from '@domain/rules';
+import { fold } from '@domain/typing';
+
+function read(schema, typed) {
+  const result = v.safeParse(v.object({ value: schema }), { value: typed });
+  return result.success ? result.output.value : field.refusalFor(result.issues[0]);
+}
+const refusal = (reason, limit) => ({ reason, field: 'value', limit });
+const kWh = requests.checkOut.entries.kWh;
+
+test.each([
+  [' A@Example.com ', field.email, 'a@example.com'],
+  ["o'brien+ev@example.com", field.email, "o'brien+ev@example.com"],
+  ['ana@gmail', field.email, refusal('email_invalid')],
+  ['a@example.com, b@example.com', field.email, refusal('email_invalid')],
+  [' abcd-23 45 ', field.code(8), 'ABCD2345'],
+  ['abcd–2345', field.code(8), 'ABCD2345'],
+  ['abc', field.code(8), refusal('field_length', 8)],
+  ['7,4', field.powerKw, 7.4],
+  [' 7.4 ', field.powerKw, 7.4],
+  ['', field.powerKw, refusal('field_not_number')],
+  ['1e2', field.powerKw, refusal('field_not_number')],
+  ['1.000,5', field.powerKw, refusal('field_not_number')],
+  ['0', field.powerKw, refusal('field_not_above', 0)],
+  [400.1, field.powerKw, refusal('field_too_high', 400)],
+  ['  ', kWh, null],
+  ['0', kWh, 0],
+  ['-1', kWh, refusal('field_too_low', 0)],
+  [301, kWh, refusal('field_too_high', 300)],
+  ['   ', field.name, refusal('field_required')],
+  ['x'.repeat(81), field.name, refusal('field_too_long', 80)],
+  [' abc1d23 ', field.plate, 'ABC1D23'],
+  [50, field.durationMin, refusal('field_step', 15)],
+  ['08:10', field.clockTime, refusal('field_off_grid')],
+  ['24:00', field.clockTime, refusal('field_invalid')],
+])('%j is read cleanly, or refused with its cause', (typed, schema, expected) => {
+  expect(read(schema, typed)).toEqual(expected);
+});
+
+test('search ignores case and accents', () => {
+  expect(fold(' JOÃO Conceição ')).toBe('joao conceicao');
+});
+
+test.each(Object.entries(RULE_PRESETS))('the %s preset is within the limits', (_, rules) => {
+  expect(read(requests.updateRules.entries.rules, rules)).toEqual(rules);
+});
