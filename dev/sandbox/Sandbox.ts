@@ -62,7 +62,7 @@ export class Sandbox {
   }
 
   /** A null token is a signed-out visitor. */
-  as(token: Token | null, ip = LOOPBACK, server = this.server): Caller {
+  as(token: Token | null, server = this.server, ip = LOOPBACK): Caller {
     return { call: (name, request) => dispatch(server, name, request, { token, ip }) };
   }
 
