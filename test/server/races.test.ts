@@ -1,0 +1,143 @@
+import { book } from '../../dev/sandbox/Condo';
+import { sweep } from '../../functions/src/work/sweep';
+import { at, justBefore } from '../support/time';
+import { interruptedBy } from './support/faults';
+import { outcome, outcomes, scenario } from './support/scenario';
+
+scenario(
+  'of 50 members who ask for one slot at once, one gets it',
+  async ({ c1, newMembers, all }) => {
+    const members = await newMembers(50);
+    const results = await outcomes(members.map((member) => book(member, c1, at('18:00'))));
+    expect(results).toEqual(['ok', ...Array(49).fill('overlap')]);
+    expect(await all('reservations')).toHaveLength(1);
+  },
+);
+
+scenario(
+  '50 members who ask for different slots at once all get them',
+  async ({ condo, station, c1, c2, newMembers }) => {
+    const bays = [
+      c1,
+      c2,
+      await condo.addCharger(station, 'C3'),
+      await condo.addCharger(station, 'C4'),
+    ];
+    const bookings = (await newMembers(50)).map((member, n) =>
+      book(member, bays[n % 4], at(`${10 + Math.floor(n / 4)}:00`)),
+    );
+    expect(await outcomes(bookings)).toEqual(Array(50).fill('ok'));
+  },
+);
+
+scenario(
+  'one member who asks for two chargers on one day at once gets one',
+  async ({ ana, c1, c2 }) => {
+    expect(await outcomes([book(ana, c1, at('10:00')), book(ana, c2, at('14:00'))])).toEqual([
+      'daily_limit',
+      'ok',
+    ]);
+  },
+);
+
+scenario(
+  'one request sent twice at once, and again later, makes one reservation',
+  async ({ sandbox, ana, c1, all }) => {
+    const send = () =>
+      ana.call('createReservation', {
+        ...c1,
+        requestId: 'tap',
+        start: at('10:00'),
+        durationMin: 60,
+      });
+    const replies = await Promise.all([send(), send()]);
+    sandbox.now = at('10:12');
+    replies.push(await send());
+    const [{ id }, ...others] = await all('reservations');
+    expect(others).toEqual([]);
+    expect(replies).toEqual(Array(3).fill({ reservationId: id }));
+  },
+);
+
+scenario(
+  'a booking that a rival overtakes between its checks and its commit loses',
+  async ({ sandbox, helena, ana, bruno, c1 }) => {
+    await book(helena, c1, at('12:00'));
+    const slow = interruptedBy(() => book(bruno, c1, at('18:30')), sandbox.server);
+    expect(await outcome(book(sandbox.as(ana.token, slow), c1, at('18:00')))).toBe('overlap');
+  },
+);
+
+scenario(
+  'a booking in flight does not outlive its member’s removal',
+  async ({ sandbox, helena, ana, c1, about }) => {
+    const slow = interruptedBy(() => helena.call('removeMember', about(ana)), sandbox.server);
+    expect(await outcome(book(sandbox.as(ana.token, slow), c1, at('18:00')))).toBe('not_member');
+  },
+);
+
+for (const [callable, subject] of [
+  ['saveCharger', 'c1'],
+  ['saveStation', 'station'],
+]) {
+  scenario(`a booking in flight does not outlive a deactivation by ${callable}`, async (world) => {
+    const { sandbox, helena, ana, c1, all } = world;
+    let deactivation;
+    // It has to wait for the booking's lock, so it is started here and awaited afterwards.
+    const slow = interruptedBy(() => {
+      deactivation = helena.call(callable, { ...world[subject], active: false });
+    }, sandbox.server);
+    await book(sandbox.as(ana.token, slow), c1, at('18:00'));
+    await deactivation;
+    expect(await all('reservations')).toMatchObject([
+      { status: 'cancelled', endedBy: 'deactivation' },
+    ]);
+  });
+}
+
+scenario(
+  'a check-in that commits during the no-show step wins',
+  async ({ sandbox, ana, c1, reservation, membership }) => {
+    const made = await book(ana, c1, at('10:00'));
+    sandbox.now = justBefore('10:15');
+    const slow = interruptedBy(
+      () => ana.call('checkIn', { ...made, code: c1.code }),
+      sandbox.server,
+    );
+    await sweep({ ...slow, now: () => at('10:15') });
+    expect(await reservation(made)).toMatchObject({ status: 'active' });
+    expect((await membership(ana)).strikes).toEqual([]);
+  },
+);
+
+scenario(
+  'a check-in that races the no-show step ends in one of the two',
+  async ({ sandbox, c1, reservation, membership, newMembers }) => {
+    for (const [n, member] of (await newMembers(5)).entries()) {
+      const made = await book(member, c1, at(`1${n * 2}:00`), 30);
+      sandbox.now = justBefore(`1${n * 2}:15`);
+      const [result] = await Promise.all([
+        outcome(member.call('checkIn', { ...made, code: c1.code })),
+        sweep({ ...sandbox.server, now: () => sandbox.now + 1000 }),
+      ]);
+      const state = [
+        result,
+        (await reservation(made)).status,
+        (await membership(member)).strikes.length,
+      ];
+      expect([
+        ['ok', 'active', 0],
+        ['check_in_closed', 'no_show', 1],
+      ]).toContainEqual(state);
+    }
+  },
+);
+
+scenario(
+  'of two administrators who leave at once, one has to stay',
+  async ({ helena, ana, condoId, about }) => {
+    await helena.call('setRole', { ...about(ana), role: 'admin' });
+    const leaving = [helena, ana].map((admin) => admin.call('leaveCondominium', { condoId }));
+    expect(await outcomes(leaving)).toEqual(['last_admin', 'ok']);
+  },
+);
