@@ -19,6 +19,8 @@ interface CodeBoxesProps {
   value: string;
   invalid?: boolean;
   autoFocus?: boolean;
+  /** Finds the code in a longer text that was pasted. */
+  extract?: (pasted: string) => string | null;
   onChange(code: string): void;
   onSubmit?: () => void;
 }
@@ -51,7 +53,9 @@ export function CodeBoxes(props: CodeBoxesProps) {
         autoFocus={props.autoFocus}
         autoCorrect={false}
         caretHidden
-        onChangeText={(text) => props.onChange(tidyCode(text).slice(0, length))}
+        onChangeText={(text) =>
+          props.onChange(tidyCode(props.extract?.(text) ?? text).slice(0, length))
+        }
         onSubmitEditing={() => props.onSubmit?.()}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}

@@ -25,7 +25,7 @@ export interface InputProps extends TextInputProps {
 export function Input(props: InputProps) {
   const { label, hideLabel, optional, hint, error, icon, trail, ...input } = props;
   const { t } = useWords();
-  const styles = useStyles();
+  const styles = useInputStyles();
   const [isFocused, setFocused] = useState(false);
   useSpoken(error);
   return (
@@ -119,7 +119,7 @@ export function SearchInput(props: InputProps & { onChangeText(text: string): vo
   );
 }
 
-const useStyles = themed((palette) => ({
+export const useInputStyles = themed((palette) => ({
   field: { gap: 6 },
   box: {
     minHeight: size.button,

@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Mark } from '@/components/Mark';
 import { RoundButton } from '@/components/RoundButton';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
@@ -30,12 +31,18 @@ export function Screen(props: PropsWithChildren<ScreenLayout>) {
   const { t } = useWords();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const onBack = props.onBack ?? (navigation.canGoBack() ? navigation.goBack : undefined);
+  const { key } = useRoute();
+  const isRoot = useNavigationState(({ routes }) => routes[0]?.key === key);
+  const onBack = props.onBack ?? (isRoot ? undefined : navigation.goBack);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.header, { marginTop: insets.top }]}>
         <View style={styles.corner}>
-          {onBack && <RoundButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
+          {onBack ? (
+            <RoundButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
+          ) : (
+            <Mark />
+          )}
         </View>
         <Txt kind="heading" role="heading" centred numberOfLines={2} style={styles.title}>
           {title}
@@ -67,7 +74,7 @@ const useStyles = themed((palette) => ({
     paddingHorizontal: space[4],
     paddingVertical: space[3],
   },
-  corner: { minWidth: size.touch, minHeight: size.touch },
+  corner: { minWidth: size.touch, minHeight: size.touch, justifyContent: 'center' },
   title: { flex: 1 },
   content: { ...LIST_PADDING, gap: space[3] },
   footer: {
