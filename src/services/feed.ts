@@ -44,6 +44,7 @@ export class Feed<C extends Collection> {
   constructor(
     private readonly owner: FeedOwner,
     private readonly source: Source<C>,
+    private readonly onAccessLost: () => void,
   ) {}
 
   get isInUse(): boolean {
@@ -73,7 +74,11 @@ export class Feed<C extends Collection> {
         if (documents && status === 'live') this.confirm(documents, 'unreachable');
         else this.update({ status: 'unreachable' });
       },
-      onError: (status) => this.update({ status, documents: undefined }),
+      onError: (status) => {
+        const wasLive = this.state.status === 'live';
+        this.update({ status, documents: undefined });
+        if (wasLive && status === 'denied') this.onAccessLost();
+      },
     });
     if (!this.state.documents) void this.restore();
   };

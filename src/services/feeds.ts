@@ -4,7 +4,7 @@ import type { Collection, Source } from './types';
 /** Idle feeds hold no listener, only their last result, which makes going back instant. */
 const IDLE_FEEDS_KEPT = 40;
 
-type AnyFeed = Pick<Feed<Collection>, 'isInUse' | 'restart'>;
+type AnyFeed = Pick<Feed<Collection>, 'isInUse' | 'restart' | 'getState'>;
 
 /** The feeds of one signed-in person. */
 export class Feeds {
@@ -14,13 +14,18 @@ export class Feeds {
 
   of<C extends Collection>(source: Source<C>): Feed<C> {
     const key = JSON.stringify(source);
-    if (!this.feeds.has(key)) this.feeds.set(key, new Feed(this.owner, source));
+    if (!this.feeds.has(key)) this.feeds.set(key, new Feed(this.owner, source, this.recheckAccess));
     return this.feeds.get(key) as Feed<C>;
   }
 
   restartAll(): void {
     for (const feed of this.feeds.values()) if (feed.isInUse) feed.restart();
   }
+
+  /** Other listeners can stay silent after a loss of access, so each has to ask again. */
+  private recheckAccess = (): void => {
+    for (const feed of this.feeds.values()) if (feed.getState().status === 'live') feed.restart();
+  };
 
   dropOldest(): void {
     const idle = [...this.feeds].filter(([, feed]) => !feed.isInUse);
