@@ -62,5 +62,5 @@ export function useNewProfile() {
     if (create.failure?.reason === 'signed_out') void auth.signOut();
   }, [auth, create.failure]);
 
-  return { typedName, mustAsk, create, signOut: () => void auth.signOut() };
+  return { typedName, mustAsk, create };
 }

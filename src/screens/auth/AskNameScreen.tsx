@@ -5,6 +5,7 @@ import { requests } from '@domain/contract/requests';
 import { Button } from '@/components/Button';
 import { useForm } from '@/hooks/useForm';
 import { useNewProfile } from '@/hooks/useSignIn';
+import { useSignOut } from '@/hooks/useSignOut';
 import { useWords } from '@/i18n/Words';
 import { Launch } from '@/screens/shared/Launch';
 
@@ -16,7 +17,8 @@ const schema = v.pick(requests.ensureProfile, ['name']);
 /** Someone who gave their name when signing up sees the form only if saving it failed. */
 export function AskNameScreen() {
   const { t } = useWords();
-  const { typedName, mustAsk, create, signOut } = useNewProfile();
+  const { typedName, mustAsk, create } = useNewProfile();
+  const signOut = useSignOut();
   const form = useForm({
     schema,
     initialValues: { name: typedName ?? '' },
@@ -37,7 +39,12 @@ export function AskNameScreen() {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      <Button look="link" label={t('auth.signOut')} onPress={signOut} />
+      <Button
+        look="link"
+        label={t('auth.signOut')}
+        pending={signOut.pending}
+        onPress={() => void signOut.run()}
+      />
     </FormScreen>
   );
 }

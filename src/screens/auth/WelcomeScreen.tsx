@@ -53,6 +53,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           <Txt kind="display" role="heading" maxFontSizeMultiplier={1.3} style={styles.motto}>
             {t('welcome.motto')}
           </Txt>
+          {isInvited && (
+            <Callout tone="green" icon="mail-open-outline" text={t('welcome.invited')} />
+          )}
           <Column>
             {PROMISES.map(({ name, icon }) => (
               <Row key={name} gap={3}>
@@ -67,7 +70,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </Column>
       </ScrollView>
       <Column gap={2} style={styles.actions}>
-        {isInvited && <Callout tone="green" icon="mail-open-outline" text={t('welcome.invited')} />}
         <Button label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} />
         <Button
           look="secondary"

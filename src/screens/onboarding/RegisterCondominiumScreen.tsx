@@ -38,7 +38,7 @@ export function RegisterCondominiumScreen() {
   const guard = useDiscardGuard(form.dirty && !isAwaited);
   return (
     <FormScreen
-      title={t('register.title')}
+      title={t('register.screenTitle')}
       heading={t('register.heading')}
       intro={t('register.intro')}
       failure={form.failure}

@@ -23,23 +23,19 @@ function Pending({ request }: { request: Membership }) {
   const { t } = useWords();
   const [isWithdrawing, setWithdrawing] = useState(false);
   return (
-    <Screen
-      title={t('waiting.title')}
-      footer={
-        <Button
-          look="secondary"
-          label={t('waiting.withdraw')}
-          needsConnection
-          onPress={() => setWithdrawing(true)}
-        />
-      }
-    >
+    <Screen title={t('waiting.title')}>
       <EmptyView
         drawing="clock"
         title={t('waiting.pendingTitle')}
         text={t('waiting.pending', { name: request.condoName })}
       />
       <RequestSteps request={request} />
+      <Button
+        look="dangerLink"
+        label={t('waiting.withdraw')}
+        needsConnection
+        onPress={() => setWithdrawing(true)}
+      />
       {isWithdrawing && <WithdrawSheet request={request} onClose={() => setWithdrawing(false)} />}
     </Screen>
   );

@@ -33,8 +33,7 @@ export const join = {
 export const waiting = {
   title: 'Your request',
   pendingTitle: 'Waiting for approval',
-  pending:
-    'You asked to join {{name}}. You can close the app: the answer will be in your notifications.',
+  pending: 'You asked to join {{name}}. You can close the app while you wait.',
   unit: 'Unit {{unit}}',
   sent: 'Request sent',
   review: 'An administrator reviews it',
@@ -57,6 +56,7 @@ export const waiting = {
 
 export const register = {
   title: 'Register a condominium',
+  screenTitle: 'Register condominium',
   heading: 'Set up your building',
   intro: 'You become its administrator. Next, you add the chargers and invite your neighbours.',
   type: 'Type',

@@ -9,13 +9,13 @@ export const welcome: typeof english.welcome = {
   queueDetail: 'Vagou um horário? A gente avisa.',
   scan: 'Faça check-in pelo QR',
   scanDetail: 'Sua vaga espera por você.',
-  invited: 'Você tem um convite para um condomínio. Crie uma conta ou entre para aceitar.',
+  invited: 'Você recebeu um convite. Crie uma conta ou entre para aceitar.',
 };
 
 export const auth: typeof english.auth = {
   signIn: 'Entrar',
   signInHeading: 'Que bom ver você',
-  signInIntro: 'Use sua senha ou receba um código por e-mail.',
+  signInIntro: 'Use sua senha ou peça um código.',
   forgot: 'Esqueceu a senha?',
   toSignUp: 'Primeira vez? Crie uma conta',
   signUp: 'Criar conta',

@@ -4,7 +4,8 @@ export const picker: typeof english.picker = {
   title: 'Seus condomínios',
   account: 'Sua conta',
   emptyTitle: 'Você precisa de um convite',
-  empty: 'Peça o código ao administrador do prédio. Se quem cuida do prédio é você, cadastre-o.',
+  empty:
+    'Peça o código ao administrador do prédio. Se é você quem administra, cadastre o condomínio.',
   current: 'Aberto agora',
   section: { approved: 'Escolha um para abrir', pending: 'Pedidos', refused: 'Sem acesso' },
   rejected: 'Seu pedido não foi aprovado.',
@@ -27,20 +28,19 @@ export const join: typeof english.join = {
   },
   code: 'Código de convite',
   unitHint: 'Seu apartamento, sala ou empresa, para o administrador saber quem está pedindo.',
-  shared: 'Os administradores verão seu nome, e-mail, unidade e placa. Os outros membros, não.',
+  shared: 'Seu nome, e-mail, unidade e placa aparecem só para os administradores.',
   submit: 'Pedir para entrar',
 };
 
 export const waiting: typeof english.waiting = {
   title: 'Seu pedido',
   pendingTitle: 'Aguardando aprovação',
-  pending:
-    'Você pediu para entrar em {{name}}. Pode fechar o app: a resposta ficará nas suas notificações.',
+  pending: 'Você pediu para entrar em {{name}}. Pode fechar o app enquanto espera.',
   unit: 'Unidade {{unit}}',
   sent: 'Pedido enviado',
   review: 'Um administrador analisa',
   reviewDetail: 'Já avisamos sobre o seu pedido.',
-  book: 'Você reserva a primeira recarga',
+  book: 'Você começa a reservar',
   bookDetail: 'Esta tela avança sozinha.',
   rejectedTitle: 'Seu pedido não foi aprovado',
   rejected: 'Se parecer um engano, fale com o administrador de {{name}}.',
@@ -58,6 +58,7 @@ export const waiting: typeof english.waiting = {
 
 export const register: typeof english.register = {
   title: 'Cadastrar um condomínio',
+  screenTitle: 'Novo condomínio',
   heading: 'Configure seu prédio',
   intro:
     'Você passa a administrá-lo. Depois, é só adicionar os carregadores e convidar os vizinhos.',
