@@ -24,7 +24,9 @@ export type DayStyle = keyof typeof DAY_PATTERNS;
 export function dayLabel(day: Day, style: DayStyle, language: Language): string {
   // Noon is never in the hour that the phone's own zone skips.
   const noon = toZonedTime(Date.parse(`${day}T12:00Z`), 'UTC');
-  return format(noon, DAY_PATTERNS[style][language], { locale: LOCALES[language] });
+  const label = format(noon, DAY_PATTERNS[style][language], { locale: LOCALES[language] });
+  // date-fns leaves the accent off its short Portuguese Saturday.
+  return label.replace(/^sab\b/, 'sáb');
 }
 
 /** As in `UTC+5:30`. */

@@ -8,15 +8,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWords } from '@/i18n/Words';
@@ -25,6 +17,7 @@ import { corner, size, space, themed } from '@/theme';
 import { lazyModule } from './lazy';
 import { glide } from './motion';
 import { RoundButton } from './RoundButton';
+import { Scroller } from './Scroller';
 import { Txt } from './Txt';
 
 export const sheetGestures = lazyModule(() => import('./DragToDismiss'));
@@ -108,9 +101,9 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
             </Suspense>
             <RoundButton icon="close" label={t('common.close')} onPress={close} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Scroller contentContainerStyle={styles.content}>
             <CoverContext value={setCovered}>{children}</CoverContext>
-          </ScrollView>
+          </Scroller>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -71,6 +71,7 @@ test('days and clock times agree with Intl at every minute', () => {
 
 test('labels', () => {
   expect(dayLabel('2027-03-14', 'short', 'en')).toBe('Sun 14 Mar');
+  expect(dayLabel('2027-03-13', 'short', 'pt')).toBe('sáb 13 mar');
   expect([15, 60, 135, 59.7].map(durationLabel)).toEqual(['15 min', '1 h', '2 h 15 min', '1 h']);
   expect([shiftMonth('2027-01', -1), shiftMonth('2027-02', 1)]).toEqual(['2026-12', '2027-03']);
 });

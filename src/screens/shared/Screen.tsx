@@ -1,10 +1,11 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Mark } from '@/components/Mark';
 import { RoundButton } from '@/components/RoundButton';
+import { Scroller } from '@/components/Scroller';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
 import { size, space, themed } from '@/theme';
@@ -53,9 +54,7 @@ export function Screen(props: PropsWithChildren<ScreenLayout>) {
       {holdsList ? (
         children
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
       )}
       <View style={Boolean(footer) && styles.footer}>
         {footer}

@@ -1,7 +1,8 @@
 import { useMemo, type PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Scroller } from '@/components/Scroller';
 import { OfferCard } from '@/screens/member/queue/OfferCard';
 import { size, space } from '@/theme';
 
@@ -34,12 +35,7 @@ export function TabScreen({ title, holdsList, syncedAt, children }: PropsWithChi
       {holdsList ? (
         children
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, padding]}
-        >
-          {children}
-        </ScrollView>
+        <Scroller contentContainerStyle={[styles.content, padding]}>{children}</Scroller>
       )}
     </View>
   );
