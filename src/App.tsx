@@ -1,19 +1,24 @@
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren } from 'react';
-import { View, useColorScheme } from 'react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/ToastHost';
-import { ServicesContext } from '@/hooks/useServices';
+import { useAppearance } from '@/hooks/useAppearance';
+import { useSilenceWhenSignedOut } from '@/hooks/usePhoneReminders';
+import { ServicesContext, useServices } from '@/hooks/useServices';
 import { usePhoneZone } from '@/i18n/locale';
 import { WordsProvider } from '@/i18n/Words';
 import { AppNavigator } from '@/navigation/AppNavigator';
+import { CrashBoundary } from '@/screens/account/CrashBoundary';
 import type { Services } from '@/services/types';
-import { useChoices } from '@/stores/choices';
 import { useStoresRestored } from '@/stores/persistence';
 import { SchemeContext, size, themed } from '@/theme';
 import { FONT_FILES } from '@/theme/fonts';
+
+void SplashScreen.preventAutoHideAsync();
 
 /** In a wide window the app is a centred column. */
 function Page({ children }: PropsWithChildren) {
@@ -25,13 +30,24 @@ function Page({ children }: PropsWithChildren) {
   );
 }
 
+/** Takes over from the splash screen, once the fonts and the stored session are there. */
+function Screens() {
+  const { crashes } = useServices();
+  useSilenceWhenSignedOut();
+  useEffect(() => void SplashScreen.hideAsync(), []);
+  return (
+    <CrashBoundary onCrash={(error) => crashes?.report(error)}>
+      <AppNavigator />
+    </CrashBoundary>
+  );
+}
+
 /** An entry point hands in the services, and anything of its own to draw on top. */
 export function App({ services, children }: PropsWithChildren<{ services: Services }>) {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const isRestored = useStoresRestored();
   const phoneZone = usePhoneZone();
-  const phoneScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = useChoices((choices) => choices.scheme) ?? phoneScheme;
+  const scheme = useAppearance();
 
   return (
     <ServicesContext value={services}>
@@ -40,7 +56,7 @@ export function App({ services, children }: PropsWithChildren<{ services: Servic
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           <WordsProvider timeZone={phoneZone}>
             <Page>
-              {isRestored && (hasFonts || fontError) && <AppNavigator />}
+              {isRestored && (hasFonts || fontError) && <Screens />}
               <ToastHost />
               {children}
             </Page>

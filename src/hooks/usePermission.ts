@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState, Platform } from 'react-native';
 import { create } from 'zustand';
 
-import type { Permission } from '@/services/notifications';
+import type { Permission } from '@/services/permission';
 
 import { useAction } from './useAction';
 import { useHeldReservations } from './useReservations';
@@ -13,14 +13,14 @@ export const usePermission = create<Permission | null>(() => null);
 export const useAskPermission = () =>
   useAction(
     async () => {
-      const { askPermission } = await import('@/services/notifications');
+      const { askPermission } = await import('@/services/permission');
       usePermission.setState(await askPermission());
     },
     { worksOffline: true },
   );
 
 function refreshPermission(): void {
-  import('@/services/notifications')
+  import('@/services/permission')
     .then(({ readPermission }) => readPermission())
     // A browser that has just gone offline cannot fetch the module. The last answer stands.
     .then(usePermission.setState, () => undefined);

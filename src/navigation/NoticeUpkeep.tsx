@@ -1,5 +1,6 @@
 import { useMarkRead } from '@/hooks/useNotices';
 import { usePermissionUpkeep } from '@/hooks/usePermission';
+import { phoneRings, usePhoneReminders, useReminderTaps } from '@/hooks/usePhoneReminders';
 import { useStoredLanguage } from '@/hooks/useProfileChanges';
 import { usePush } from '@/hooks/usePush';
 import { showToast } from '@/stores/toast';
@@ -12,8 +13,11 @@ export function NoticeUpkeep() {
   const markRead = useMarkRead();
   useStoredLanguage();
   usePermissionUpkeep();
+  usePhoneReminders();
+  useReminderTaps(openNotice);
 
   usePush((message) => {
+    if (phoneRings(message.topic)) return;
     showToast(message.title, {
       kind: 'notice',
       detail: message.body,

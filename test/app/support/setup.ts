@@ -16,6 +16,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open() {} },
 }));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => crypto.getRandomValues(bytes) }));
+jest.mock('expo-notifications', () => jest.requireActual('./notifications'));
 jest.mock('expo-localization', () => ({
   useLocales: () => [{ languageCode: 'en', languageTag: 'en-GB', currencyCode: 'BRL' }],
   useCalendars: () => [{ timeZone: 'America/Sao_Paulo' }],
