@@ -11,8 +11,9 @@ export const overview = {
 
   occupancy: 'Today’s occupancy',
   booked: '{{share}} booked',
+  closesAt: 'Closes at {{time}}',
   turn: {
-    none: 'Nobody else is due today',
+    none: 'No reservations ahead today',
     next: 'Next: {{name}}, at {{start}}',
     awaited: 'Waiting for {{name}} to check in',
     on: '{{name}}, until {{end}}',
@@ -34,7 +35,7 @@ export const overview = {
 
 export const setUp = {
   title: 'Get your garage ready',
-  pitch: 'A few minutes, and your neighbours can start booking.',
+  pitch: 'Four steps, and your neighbours can book.',
   progress: '{{done}} of {{total}} done',
   step: {
     charger: 'Add a charger',
@@ -67,7 +68,7 @@ export const demand = {
   },
   because: {
     tooEarly: 'Nothing has filled up so far, but it takes a month of regular use to be sure.',
-    enough: 'There is usually room, even in the busiest hours.',
+    enough: 'There is usually room, even at peak time.',
     busy: 'Some hours are tight, but most of the week has room. Look again next month.',
     short: 'Members regularly find no charger free when they want one.',
   },
@@ -76,8 +77,8 @@ export const demand = {
   spokenPeak: '{{weekday}} is busiest at {{time}}, with {{share}} booked.',
   spokenQuiet: '{{weekday}} had no reservations.',
   reservations: 'Reservations',
-  fullHours: 'Full hours a week',
-  unmetWishes: 'Queued in vain',
+  fullHours: 'Full hours',
+  unmetWishes: 'Turned away',
 };
 
 export const problems = {

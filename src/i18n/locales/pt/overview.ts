@@ -13,8 +13,9 @@ export const overview: typeof english.overview = {
 
   occupancy: 'Ocupação de hoje',
   booked: '{{share}} do dia',
+  closesAt: 'Fecha às {{time}}',
   turn: {
-    none: 'Sem mais reservas hoje',
+    none: 'Sem reservas no resto do dia',
     next: 'A seguir: {{name}}, às {{start}}',
     awaited: 'Aguardando o check-in de {{name}}',
     on: '{{name}}, até as {{end}}',
@@ -36,7 +37,7 @@ export const overview: typeof english.overview = {
 
 export const setUp: typeof english.setUp = {
   title: 'Prepare a garagem',
-  pitch: 'Em poucos minutos, seus vizinhos já podem reservar.',
+  pitch: 'Em quatro passos, seus vizinhos já podem reservar.',
   progress: '{{done}} de {{total}} passos',
   step: {
     charger: 'Adicione um carregador',
@@ -78,8 +79,8 @@ export const demand: typeof english.demand = {
   spokenPeak: '{{weekday}} tem o pico às {{time}}, com {{share}} de ocupação.',
   spokenQuiet: '{{weekday}} não teve reservas.',
   reservations: 'Reservas',
-  fullHours: 'Horas lotadas por semana',
-  unmetWishes: 'Esperas sem oferta',
+  fullHours: 'Horas lotadas',
+  unmetWishes: 'Não atendidos',
 };
 
 export const problems: typeof english.problems = {
@@ -99,7 +100,7 @@ export const problems: typeof english.problems = {
 };
 
 export const activity: typeof english.activity = {
-  title: 'Registro de atividades',
+  title: 'Atividades',
   none: 'Nada registrado ainda',
   noneHint: 'Tudo o que a administração aprova, altera ou cancela fica aqui por um ano.',
   did: {

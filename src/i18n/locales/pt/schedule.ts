@@ -4,7 +4,7 @@ export const schedule: typeof english.schedule = {
   title: 'Todas as reservas',
   anyDate: 'Todo o período',
   charger: 'Carregador',
-  allChargers: 'Todas as vagas',
+  allChargers: 'Todos os carregadores',
   searchChargers: 'Buscar por nome ou estação',
   noCharger: 'Nenhum carregador corresponde à busca.',
   status: 'Status',

@@ -1,11 +1,17 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Divided, Panel } from '@/components/Panel';
 import { space } from '@/theme';
 
-/** How many rows of one kind the overview shows. The rest are a tap away. */
-export const ROWS_IN_PANEL = 3;
+const FEW = 3;
+
+/** The first rows of a kind, and a link to the rest if there are more. */
+export const firstFew = (rows: ReactElement[], linkLabel: string, seeAll: () => void) => [
+  ...rows.slice(0, FEW),
+  rows.length > FEW && <Button key="rest" look="link" label={linkLabel} onPress={seeAll} />,
+];
 
 /** A titled panel of `Item` rows. */
 export function ListPanel(props: PropsWithChildren<{ title: string; aside?: ReactNode }>) {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { isOverstaying } from '@domain/booking/lifecycle';
 
-import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { Tag } from '@/components/Tag';
 import { combine } from '@/hooks/useLive';
@@ -15,7 +14,7 @@ import { ReservationItem } from '@/screens/admin/schedule/ReservationItem';
 import { useNow } from '@/stores/clock';
 
 import { atLeast } from './atLeast';
-import { ListPanel, ROWS_IN_PANEL } from './ListPanel';
+import { ListPanel, firstFew } from './ListPanel';
 
 /** Join requests, overstays and open problems. With `reassures`, it says so when there are none. */
 export function NeedsYou({ reassures }: { reassures: boolean }) {
@@ -31,6 +30,7 @@ export function NeedsYou({ reassures }: { reassures: boolean }) {
   const problems = open.data ?? [];
   const overstays = active.data?.filter((each) => isOverstaying(each, now)) ?? [];
   const count = requests.length + problems.length + overstays.length;
+  const openProblems = () => navigation.navigate('Problems');
 
   if (all.failed) {
     const retry = { label: t('common.retry'), onPress: all.retry };
@@ -45,32 +45,20 @@ export function NeedsYou({ reassures }: { reassures: boolean }) {
       title={t('overview.needsYou')}
       aside={<Tag tone="warning" label={atLeast(count, pending.hasMore || open.hasMore)} />}
     >
-      {requests.slice(0, ROWS_IN_PANEL).map((request) => (
-        <JoinRequestItem key={request.id} request={request} />
-      ))}
-      {requests.length > ROWS_IN_PANEL && (
-        <Button
-          look="link"
-          label={t('overview.allRequests')}
-          onPress={() => navigation.navigate('Home', { screen: 'Members' })}
-        />
+      {firstFew(
+        requests.map((request) => <JoinRequestItem key={request.id} request={request} />),
+        t('overview.allRequests'),
+        () => navigation.navigate('Home', { screen: 'Members' }),
       )}
       {overstays.map((reservation) => (
         <ReservationItem key={reservation.id} reservation={reservation} showsMember />
       ))}
-      {problems.slice(0, ROWS_IN_PANEL).map((problem) => (
-        <ProblemHeading
-          key={problem.id}
-          problem={problem}
-          onPress={() => navigation.navigate('Problems')}
-        />
-      ))}
-      {problems.length > ROWS_IN_PANEL && (
-        <Button
-          look="link"
-          label={t('overview.allProblems')}
-          onPress={() => navigation.navigate('Problems')}
-        />
+      {firstFew(
+        problems.map((each) => (
+          <ProblemHeading key={each.id} problem={each} onPress={openProblems} />
+        )),
+        t('overview.allProblems'),
+        openProblems,
       )}
     </ListPanel>
   );

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { STRIKE_WINDOW_DAYS } from '@domain/booking/strikes';
 import type { NoShowCount } from '@domain/reports/noShows';
 
-import { Button } from '@/components/Button';
 import { Item } from '@/components/Item';
 import { Tag } from '@/components/Tag';
 import { Txt } from '@/components/Txt';
@@ -13,7 +12,7 @@ import { usePerson } from '@/hooks/usePerson';
 import { useWords } from '@/i18n/Words';
 import { PersonEmblem } from '@/screens/admin/schedule/PersonEmblem';
 
-import { ListPanel, ROWS_IN_PANEL } from './ListPanel';
+import { ListPanel, firstFew } from './ListPanel';
 
 function CountItem({ userId, count }: NoShowCount) {
   const navigation = useNavigation();
@@ -44,17 +43,10 @@ export function NoShowPanel() {
       title={t('overview.noShows')}
       aside={<Txt kind="small">{t('overview.lastDays', { days: STRIKE_WINDOW_DAYS })}</Txt>}
     >
-      {members.slice(0, ROWS_IN_PANEL).map((member) => (
-        <CountItem key={member.userId} {...member} />
-      ))}
-      {members.length > ROWS_IN_PANEL && (
-        <Button
-          look="link"
-          label={t('overview.allNoShows')}
-          onPress={() =>
-            navigation.navigate('Home', { screen: 'Schedule', params: { status: 'no_show' } })
-          }
-        />
+      {firstFew(
+        members.map((member) => <CountItem key={member.userId} {...member} />),
+        t('overview.allNoShows'),
+        () => navigation.navigate('Home', { screen: 'Schedule', params: { status: 'no_show' } }),
       )}
     </ListPanel>
   );

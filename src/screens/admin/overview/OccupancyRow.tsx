@@ -48,14 +48,21 @@ export const OccupancyRow = memo(function OccupancyRow(props: OccupancyRowProps)
   const spans = stillLive(occupancy?.spans ?? [], now);
   const runs = runsOf(setting, window, { charger, spans, stays: occupancy?.stays });
   const state = chargerNow(setting, charger, spans);
-  const status = t(`common.chargerNow.${state}`);
+  const closure = runs.find((run) => 'reason' in run && run.start > now);
+  const status =
+    closure && state === 'free'
+      ? {
+          label: t('overview.closesAt', { time: format.time(closure.start) }),
+          tone: 'warning' as const,
+        }
+      : { label: t(`common.chargerNow.${state}`), tone: CHARGER_TONES[state] };
   const share = format.percent(bookedShare(setting, [charger], occupancy ? [occupancy] : []));
   const booked = t('overview.booked', { share });
   const turn = useTurn(leadingSpan(spans, now), now);
 
   return (
     <Touchable
-      label={[charger.label, status, booked, turn].join(', ')}
+      label={[charger.label, status.label, booked, turn].join(', ')}
       onPress={() =>
         navigation.navigate('Home', { screen: 'Schedule', params: { chargerId: charger.id } })
       }
@@ -69,7 +76,7 @@ export const OccupancyRow = memo(function OccupancyRow(props: OccupancyRowProps)
             </Txt>
             <Txt kind="small">{booked}</Txt>
           </Row>
-          <Tag label={status} tone={CHARGER_TONES[state]} />
+          <Tag {...status} />
         </Row>
         <Txt kind="small" colour={state === 'stillOccupied' ? 'warning' : 'body'}>
           {turn}

@@ -15,7 +15,7 @@ import { usePerson } from '@/hooks/usePerson';
 import { useWords } from '@/i18n/Words';
 import { PersonEmblem } from '@/screens/admin/schedule/PersonEmblem';
 
-import { ListPanel, ROWS_IN_PANEL } from './ListPanel';
+import { ListPanel, firstFew } from './ListPanel';
 
 function EntryItem({ entry, onLeave }: { entry: QueueEntry; onLeave?: () => void }) {
   const { userId, connector, position } = entry;
@@ -73,15 +73,10 @@ export function QueuePanel() {
     <>
       {entries.length > 0 && (
         <ListPanel title={t('overview.inQueue')}>
-          {entries.slice(0, ROWS_IN_PANEL).map((entry) => (
-            <EntryItem key={entry.id} entry={entry} />
-          ))}
-          {entries.length > ROWS_IN_PANEL && (
-            <Button
-              look="link"
-              label={t('overview.wholeQueue')}
-              onPress={() => setShowsAll(true)}
-            />
+          {firstFew(
+            entries.map((entry) => <EntryItem key={entry.id} entry={entry} />),
+            t('overview.wholeQueue'),
+            () => setShowsAll(true),
           )}
         </ListPanel>
       )}

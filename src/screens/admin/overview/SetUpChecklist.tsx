@@ -10,29 +10,32 @@ import { ItemPanel } from '@/components/Panel';
 import { Txt } from '@/components/Txt';
 import type { SetUpStep } from '@/hooks/useSetUp';
 import { useWords } from '@/i18n/Words';
+import { usePosters } from '@/screens/admin/chargers/usePosters';
 import { corner, space, themed } from '@/theme';
 
 import { PresetSheet } from './PresetSheet';
 
 const STEPS: [SetUpStep, IconName][] = [
-  ['charger', 'flash-outline'],
-  ['rules', 'options-outline'],
-  ['posters', 'qr-code-outline'],
-  ['neighbours', 'people-outline'],
+  ['charger', 'flash'],
+  ['rules', 'options'],
+  ['posters', 'qr-code'],
+  ['neighbours', 'people'],
 ];
 
 export function SetUpChecklist({ done }: { done: Record<SetUpStep, boolean> }) {
   const navigation = useNavigation();
   const { t } = useWords();
   const styles = useStyles();
+  const posters = usePosters();
   const [isChoosingRules, setChoosingRules] = useState(false);
   const doneCount = STEPS.filter(([step]) => done[step]).length;
+  const [next] = STEPS.find(([step]) => !done[step]) ?? [];
 
   const openChargers = () => navigation.navigate('Home', { screen: 'Chargers' });
   const take: Record<SetUpStep, () => void> = {
     charger: openChargers,
     rules: () => (done.rules ? navigation.navigate('Rules') : setChoosingRules(true)),
-    posters: openChargers,
+    posters: done.charger ? posters.print : openChargers,
     neighbours: () => navigation.navigate('Home', { screen: 'Members' }),
   };
 
@@ -56,11 +59,16 @@ export function SetUpChecklist({ done }: { done: Record<SetUpStep, boolean> }) {
         {STEPS.map(([step, icon]) => (
           <Item
             key={step}
-            lead={done[step] ? <Emblem icon="checkmark" /> : <Emblem icon={icon} tone="neutral" />}
+            lead={
+              <Emblem
+                icon={done[step] ? 'checkmark' : icon}
+                tone={done[step] || step === next ? 'green' : 'neutral'}
+              />
+            }
             title={t(`setUp.step.${step}`)}
             titleColour={done[step] ? 'quiet' : undefined}
             detail={t(done[step] ? 'common.done' : `setUp.hint.${step}`)}
-            onPress={take[step]}
+            onPress={step === 'posters' && posters.pending ? undefined : take[step]}
           />
         ))}
       </ItemPanel>

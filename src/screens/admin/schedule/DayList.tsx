@@ -55,6 +55,7 @@ export function DayList<T extends { id: string }>(props: DayListProps<T>) {
       ListEmptyComponent={pages.data ? props.empty : <NotLoaded resource={pages} />}
       onEndReached={pages.showMore}
       windowSize={5}
+      tabIndex={0}
       // A row's sheet is a child of this list, which would otherwise swallow its first tap.
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={props.padding}

@@ -1,4 +1,5 @@
 import { memo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { asDue } from '@domain/booking/lifecycle';
 import type { Reservation } from '@domain/model/reservations';
@@ -15,6 +16,9 @@ import { PersonEmblem } from './PersonEmblem';
 import { ReservationSheet } from './ReservationSheet';
 import { tagOf } from './tagOf';
 
+/** Below it, the emblem gives its room to the text. */
+const ROOMY_WIDTH = 375;
+
 interface ReservationItemProps {
   reservation: Reservation;
   /** Leads with whose it is. Without, it leads with its time, as on a member's own page. */
@@ -25,6 +29,7 @@ interface ReservationItemProps {
 export const ReservationItem = memo(function ReservationItem(props: ReservationItemProps) {
   const { showsMember = false } = props;
   const { t, format } = useWords();
+  const { width, fontScale } = useWindowDimensions();
   const now = useNow();
   const reservation = asDue(props.reservation, now);
   const charger = useBuilding().chargerById.get(reservation.chargerId)?.label;
@@ -34,13 +39,17 @@ export const ReservationItem = memo(function ReservationItem(props: ReservationI
   const tag = tagOf(reservation, now, t);
   const slot = format.slot(reservation);
   const place = [charger, person.unitAndPlate].filter(Boolean).join(' · ');
-  const content = showsMember
-    ? { lead: <PersonEmblem person={person} />, title: person.name, detail: `${slot}\n${place}` }
-    : { lead: <Emblem icon="flash" tone={tag.tone} />, title: slot, detail: charger };
+  const emblem = showsMember ? (
+    <PersonEmblem person={person} />
+  ) : (
+    <Emblem icon="flash" tone={tag.tone} />
+  );
   return (
     <>
       <Item
-        {...content}
+        lead={width / fontScale >= ROOMY_WIDTH && emblem}
+        title={showsMember ? person.name : slot}
+        detail={showsMember ? `${slot}\n${place}` : charger}
         trail={<Tag {...tag} />}
         spokenTrail={tag.label}
         onPress={() => setOpen(true)}

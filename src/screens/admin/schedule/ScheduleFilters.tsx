@@ -44,8 +44,6 @@ export function ScheduleFilters({ filter, onChange }: ScheduleFiltersProps) {
     },
     { value: null, label: t('schedule.anyDate') },
   ];
-  const statusLabel = (status: ScheduleFilter['status']) =>
-    t(status ? `common.status.${status}` : 'schedule.anyStatus');
 
   return (
     <Column gap={2}>
@@ -69,7 +67,7 @@ export function ScheduleFilters({ filter, onChange }: ScheduleFiltersProps) {
           compact
           look={filter.chargerId ? 'primary' : 'secondary'}
           icon="flash-outline"
-          label={chargerById.get(filter.chargerId ?? '')?.label ?? t('schedule.allChargers')}
+          label={chargerById.get(filter.chargerId ?? '')?.label ?? t('schedule.charger')}
           onPress={() => setChoosing('chargerId')}
           style={styles.menu}
         />
@@ -77,7 +75,7 @@ export function ScheduleFilters({ filter, onChange }: ScheduleFiltersProps) {
           compact
           look={filter.status ? 'primary' : 'secondary'}
           icon="filter"
-          label={statusLabel(filter.status)}
+          label={t(filter.status ? `common.status.${filter.status}` : 'schedule.status')}
           onPress={() => setChoosing('status')}
           style={styles.menu}
         />
@@ -103,7 +101,7 @@ export function ScheduleFilters({ filter, onChange }: ScheduleFiltersProps) {
             label={t('schedule.status')}
             options={[null, ...RESERVATION_STATUSES].map((value) => ({
               value,
-              label: statusLabel(value),
+              label: t(value ? `common.status.${value}` : 'schedule.anyStatus'),
             }))}
             value={filter.status}
             onChange={(status) => choose({ status })}

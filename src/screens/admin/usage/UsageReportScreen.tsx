@@ -34,6 +34,7 @@ export function UsageReportScreen() {
   const answer = useAnswer('usageReport', { condoId: condo.id, month });
   const rows: (UnitUsage | MemberUsage)[] = answer.data?.[grouping] ?? [];
   const report = rows.length > 0 ? answer.data : undefined;
+  const mostKwh = Math.max(...rows.map(({ enteredKwh }) => enteredKwh));
   const price = priceOf(condo, language);
 
   const header = (
@@ -74,7 +75,7 @@ export function UsageReportScreen() {
         data={rows}
         renderItem={({ item, index }) => (
           <PanelSlice isFirst={index === 0} isLast={index === rows.length - 1}>
-            <UsageRow usage={item} price={price} />
+            <UsageRow usage={item} price={price} mostKwh={mostKwh} />
           </PanelSlice>
         )}
         ListHeaderComponent={header}

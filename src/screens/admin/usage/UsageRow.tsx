@@ -3,22 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import type { MemberUsage, UnitUsage } from '@domain/reports/usage';
 
 import { Row } from '@/components/Layout';
+import { Meter } from '@/components/Meter';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
 import { space } from '@/theme';
 
 import type { Price } from './price';
+import { useEstimateNote } from './useEstimateNote';
 
 const listed = (...parts: (string | false | null | undefined)[]) =>
   parts.filter(Boolean).join(' · ');
 
-export function UsageRow({
-  usage,
-  price,
-}: {
+interface UsageRowProps {
   usage: UnitUsage | MemberUsage;
   price: Price | null;
-}) {
+  /** The most that any row entered, which fills the bar. */
+  mostKwh: number;
+}
+
+export function UsageRow({ usage, price, mostKwh }: UsageRowProps) {
   const { charges, minutes, noShows, enteredKwh, estimatedKwh } = usage;
   const { t, format } = useWords();
   const unit = usage.unit && t('members.unit', { unit: usage.unit });
@@ -31,7 +34,7 @@ export function UsageRow({
     charges > 0 && `${format.number(minutes / 60)} h`,
     noShows > 0 && t('reports.noShowCount', { count: noShows }),
   );
-  const estimate = listed(format.kWh(estimatedKwh), price?.costOf(estimatedKwh));
+  const estimate = useEstimateNote(estimatedKwh, price);
   return (
     <View accessible style={styles.row}>
       <Row>
@@ -52,13 +55,16 @@ export function UsageRow({
           </Txt>
         )}
       </Row>
-      {estimatedKwh > 0 && (
-        <Txt kind="small" colour="warning">
-          {t('reports.plusEstimate', { estimate })}
-        </Txt>
-      )}
+      <View style={styles.meter}>
+        <Meter share={enteredKwh && enteredKwh / mostKwh} />
+      </View>
+      {estimate !== null && <Txt kind="small">{estimate}</Txt>}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: space[3] }, lead: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: space[3] },
+  lead: { flex: 1 },
+  meter: { marginTop: space[2], marginBottom: space[1] },
+});

@@ -10,11 +10,12 @@ import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
 
 import type { Price } from './price';
+import { useEstimateNote } from './useEstimateNote';
 
 export function UsageTotals({ total, price }: { total: Usage; price: Price | null }) {
   const { charges, minutes, noShows, enteredKwh, estimatedKwh } = total;
   const { t, format } = useWords();
-  const estimate = [format.kWh(estimatedKwh), price?.costOf(estimatedKwh)].filter(Boolean);
+  const estimate = useEstimateNote(estimatedKwh, price);
   return (
     <Panel>
       <View accessible>
@@ -29,12 +30,7 @@ export function UsageTotals({ total, price }: { total: Usage; price: Price | nul
           </Txt>
         )}
       </View>
-      {estimatedKwh > 0 && (
-        <Callout
-          title={t('reports.plusEstimate', { estimate: estimate.join(' · ') })}
-          text={t('reports.aboutEstimates')}
-        />
-      )}
+      {estimate !== null && <Callout title={estimate} text={t('reports.aboutEstimates')} />}
       <Divider />
       <Figures>
         <Figure small value={format.number(charges)} label={t('reports.charges')} />

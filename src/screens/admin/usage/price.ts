@@ -19,6 +19,7 @@ export function priceOf({ pricePerKwh, currency }: Condominium, language: Langua
     new Intl.NumberFormat(LOCALE_TAGS[language], {
       style: 'currency',
       currency,
+      minimumFractionDigits: 2,
       maximumFractionDigits,
     });
   const toTheCent = money(2);
