@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 
 import type { CallableName, RequestOf } from '@domain/contract/requests';
 
@@ -6,7 +6,7 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useCallable } from '@/hooks/useAction';
 import { showToast } from '@/stores/toast';
 
-interface Question {
+interface Question extends PropsWithChildren {
   title: string;
   consequence: string;
   confirmLabel: string;

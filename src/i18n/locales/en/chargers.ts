@@ -4,6 +4,8 @@ export const chargers = {
   free: 'Free now',
   bookedToday: '{{percent}} today',
   add: 'Add chargers',
+  addShort: 'Add chargers',
+  posters: 'Posters',
   printAll: 'Print all posters',
   none: 'No chargers yet',
   noneHint: 'Say where the first one is and what it delivers. Members can book it at once.',

@@ -51,7 +51,7 @@ export const member = {
     removed: 'Not a member now',
   },
   gone: 'This person has deleted their account, and their details went with it.',
-  unconfirmedHint: 'They have not yet shown that this address is theirs.',
+  unconfirmedHint: 'This address may not be theirs.',
   notGiven: 'Not given',
   since: 'Member since',
   asked: 'Asked to join',
@@ -61,7 +61,7 @@ export const member = {
   blockLifted: 'Block lifted',
   record: 'Reservations',
   noRecord: 'No reservations yet',
-  noRecordHint: 'Whatever they book here will be listed on this page.',
+  noRecordHint: 'They will be listed here, latest first.',
   appoint: {
     action: 'Make administrator',
     title: 'Make {{name}} an administrator?',

@@ -5,7 +5,7 @@ export const rules = {
   presetHint: {
     standard: 'Up to 4 hours, once a day, at any hour.',
     overnight: 'Up to 12 hours at night, and 4 by day.',
-    workplace: 'Open 07:00 to 20:00, booked up to two weeks ahead.',
+    workplace: '07:00 to 20:00, two weeks ahead.',
   },
   group: {
     length: 'Length',
@@ -91,4 +91,5 @@ export const houseRules = {
   upcoming: 'Reservations you hold',
   today: 'Reservations today',
   noShows: 'No-shows toward a block',
+  noShowsSince: 'No-shows since the block',
 };

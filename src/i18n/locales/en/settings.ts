@@ -12,7 +12,7 @@ export const settings = {
   accountHint: 'Profile, notifications and sign-out',
   switch: 'Switch condominium',
   leave: 'Leave condominium',
-  leaveHint: 'Only its last member can close it',
+  leaveHint: 'Another administrator must remain',
   close: 'Close condominium',
   closeHint: 'You are its only member',
   closeTitle: 'Close {{name}}?',

@@ -6,6 +6,8 @@ export const chargers: typeof english.chargers = {
   free: 'Livres',
   bookedToday: '{{percent}} hoje',
   add: 'Adicionar carregadores',
+  addShort: 'Adicionar',
+  posters: 'Cartazes',
   printAll: 'Imprimir todos os cartazes',
   none: 'Nenhum carregador ainda',
   noneHint: 'Diga onde fica o primeiro e qual é a potência. Os membros já poderão reservar.',

@@ -63,7 +63,7 @@ export const member: typeof english.member = {
   blockLifted: 'Bloqueio retirado',
   record: 'Reservas',
   noRecord: 'Nenhuma reserva ainda',
-  noRecordHint: 'Tudo o que a pessoa reservar aqui aparecerá nesta página.',
+  noRecordHint: 'Elas vão aparecer aqui, a partir da mais recente.',
   appoint: {
     action: 'Tornar administrador',
     title: 'Incluir {{name}} na administração?',

@@ -93,5 +93,6 @@ export const houseRules: typeof english.houseRules = {
   used: '{{used}} de {{limit}}',
   upcoming: 'Suas reservas em aberto',
   today: 'Reservas de hoje',
-  noShows: 'Faltas para um bloqueio',
+  noShows: 'Faltas acumuladas',
+  noShowsSince: 'Faltas desde o bloqueio',
 };

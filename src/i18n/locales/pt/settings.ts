@@ -14,7 +14,7 @@ export const settings: typeof english.settings = {
   accountHint: 'Perfil, notificações e sessão',
   switch: 'Trocar de condomínio',
   leave: 'Sair do condomínio',
-  leaveHint: 'Só o último membro pode encerrá-lo',
+  leaveHint: 'Outro administrador precisa ficar',
   close: 'Encerrar condomínio',
   closeHint: 'Você é o único membro',
   closeTitle: 'Encerrar {{name}}?',

@@ -91,6 +91,7 @@ export function ClosureSheet({ charger, onClose }: { charger: Charger; onClose()
     <FormSheet
       title={t('closures.close', { label })}
       submitLabel={t('closures.confirm', { count: losses.length })}
+      look={losses.length > 0 ? 'danger' : 'primary'}
       form={form}
       disabled={fault !== null || !atStake.data}
       onClose={onClose}

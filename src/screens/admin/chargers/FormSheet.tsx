@@ -11,17 +11,19 @@ interface FormSheetProps {
   title: string;
   submitLabel: string;
   form: { dirty: boolean; pending: boolean; failure: Failure | null; submit(): void };
+  look?: 'primary' | 'danger';
   disabled?: boolean;
   onClose(): void;
 }
 
 export function FormSheet(props: PropsWithChildren<FormSheetProps>) {
-  const { submitLabel, form, disabled, ...sheet } = props;
+  const { submitLabel, form, look, disabled, ...sheet } = props;
   const isOffline = useOffline();
   const footer = (
     <>
       <FailureNote failure={isOffline ? { reason: 'offline' } : form.failure} />
       <Button
+        look={look}
         label={submitLabel}
         pending={form.pending}
         disabled={disabled}

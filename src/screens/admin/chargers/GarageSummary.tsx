@@ -7,7 +7,6 @@ import { Button } from '@/components/Button';
 import { Figure, Figures } from '@/components/Figure';
 import { Column, Row } from '@/components/Layout';
 import { Panel } from '@/components/Panel';
-import { RoundButton } from '@/components/RoundButton';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
 import { space } from '@/theme';
@@ -35,16 +34,24 @@ export function GarageSummary({ states, onAdd }: { states: ChargerNow[]; onAdd()
           </Panel>
         ))}
       </Figures>
-      <Row>
-        <Column fill>
-          <Button icon="add" label={t('chargers.add')} needsConnection onPress={onAdd} />
-        </Column>
-        <RoundButton
+      <Row wrap>
+        <Button
+          icon="add"
+          label={t('chargers.addShort')}
+          spokenLabel={t('chargers.add')}
+          needsConnection
+          onPress={onAdd}
+          style={styles.button}
+        />
+        <Button
+          look="secondary"
           icon="print-outline"
-          label={t('chargers.printAll')}
+          label={t('chargers.posters')}
+          spokenLabel={t('chargers.printAll')}
           pending={posters.pending}
           disabled={working === 0}
           onPress={posters.print}
+          style={styles.button}
         />
       </Row>
     </Column>
@@ -53,5 +60,6 @@ export function GarageSummary({ states, onAdd }: { states: ChargerNow[]; onAdd()
 
 const styles = StyleSheet.create({
   summary: { marginBottom: space[3] },
+  button: { flexGrow: 1, flexShrink: 1 },
   tile: { flexGrow: 1, minWidth: '30%', padding: space[3] },
 });

@@ -10,6 +10,7 @@ import { Panel } from '@/components/Panel';
 import { Tag } from '@/components/Tag';
 import { Txt } from '@/components/Txt';
 import { useSetting } from '@/hooks/useBuilding';
+import { useBlocks } from '@/hooks/useRoster';
 import { useWords } from '@/i18n/Words';
 import type { Tone } from '@/theme';
 
@@ -39,6 +40,7 @@ export function MemberCard({ member }: { member: Membership }) {
   const { name, role, status, requestedAt } = member;
   const { t, format } = useWords();
   const { now, rules } = useSetting();
+  const isBlocked = useBlocks().has(member.userId);
   const isMember = status === 'approved';
   const tone = TONES[isMember ? role : status];
   const noShows = { used: countingStrikes(member.strikes, now).length, limit: rules.noShowLimit };
@@ -72,7 +74,10 @@ export function MemberCard({ member }: { member: Membership }) {
       {isMember ? (
         <>
           <Fact label={t('member.since')} value={format.date(requestedAt, 'month')} />
-          <Fact label={t('houseRules.noShows')} value={t('houseRules.used', noShows)} />
+          <Fact
+            label={t(isBlocked ? 'houseRules.noShowsSince' : 'houseRules.noShows')}
+            value={t('houseRules.used', noShows)}
+          />
         </>
       ) : (
         <Fact label={t('member.asked')} value={format.ago(requestedAt, now)} />

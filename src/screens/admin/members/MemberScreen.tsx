@@ -41,7 +41,7 @@ function MemberRecord({ member }: { member: Membership }) {
       data={reservations}
       renderItem={({ item, index }) => (
         <PanelSlice isFirst={index === 0} isLast={index === reservations.length - 1}>
-          <ReservationItem reservation={item} showsMember={false} />
+          <ReservationItem reservation={item} />
         </PanelSlice>
       )}
       ListHeaderComponent={
@@ -68,6 +68,7 @@ function MemberRecord({ member }: { member: Membership }) {
           )}
         </Loaded>
       }
+      keyboardShouldPersistTaps="handled"
       onEndReached={record.showMore}
       contentContainerStyle={LIST_PADDING}
     />

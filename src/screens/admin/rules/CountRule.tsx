@@ -7,7 +7,7 @@ import { Stepper } from '@/components/Stepper';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
 import { useRuleWording } from '@/screens/member/rules/useRuleWording';
-import { size, textStyles, themed } from '@/theme';
+import { corner, size, textStyles, themed } from '@/theme';
 
 import { RuleRow } from './RuleRow';
 import type { RulesDraft } from './useRulesDraft';
@@ -75,6 +75,8 @@ const useStyles = themed((palette) => ({
     fontFamily: textStyles.heading.fontFamily,
     fontSize: textStyles.heading.fontSize,
     color: palette.heading,
+    borderRadius: corner.tile,
+    outlineColor: palette.action,
   },
   invalid: { color: palette.danger },
   unit: { marginTop: -textStyles.caption.lineHeight - 2, pointerEvents: 'none' },

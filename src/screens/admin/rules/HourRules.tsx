@@ -1,44 +1,39 @@
-import { StyleSheet } from 'react-native';
-
 import { RULE_PRESETS } from '@domain/rules';
 import { DAY, MINUTE, SLOT_MINUTES } from '@domain/time/units';
 import { clockOf, minuteOfDay } from '@domain/time/zone';
 
-import { Labelled } from '@/components/Labelled';
-import { Row } from '@/components/Layout';
+import { Divided } from '@/components/Panel';
 import { Stepper } from '@/components/Stepper';
 import { TimePicker } from '@/components/TimePicker';
 import { ToggleItem } from '@/components/ToggleItem';
 import { useWords } from '@/i18n/Words';
 import { useRuleWording } from '@/screens/member/rules/useRuleWording';
-import { space } from '@/theme';
 
 import { DurationRule } from './DurationRule';
+import { RuleRow } from './RuleRow';
 import type { RulesDraft } from './useRulesDraft';
 
-/** Two times of day. Their steppers go round past midnight. */
-function Hours({ of, draft }: { of: 'open' | 'daytime'; draft: RulesDraft }) {
+interface ClockRuleProps {
+  rule: 'openFrom' | 'openTo' | 'daytimeFrom' | 'daytimeTo';
+  draft: RulesDraft;
+}
+
+/** A time of day. Its stepper goes round past midnight. */
+function ClockRule({ rule, draft }: ClockRuleProps) {
   const { t } = useWords();
+  const label = t(`rules.${rule}`);
+  const value = draft.values[rule];
+  const set = (time: string) => draft.edit({ [rule]: time });
+  const stepTo = (minute: number) => set(clockOf(DAY + minute * MINUTE, 'UTC'));
   return (
-    <Row gap={1} wrap style={styles.hours}>
-      {([`${of}From`, `${of}To`] as const).map((rule) => {
-        const label = t(`rules.${rule}`);
-        const value = draft.values[rule];
-        const set = (time: string) => draft.edit({ [rule]: time });
-        return (
-          <Labelled key={rule} label={label} half>
-            <Stepper
-              label={label}
-              value={minuteOfDay(value)}
-              step={SLOT_MINUTES}
-              onChange={(minute) => set(clockOf(DAY + minute * MINUTE, 'UTC'))}
-            >
-              <TimePicker label={label} value={value} onChange={set} />
-            </Stepper>
-          </Labelled>
-        );
-      })}
-    </Row>
+    <RuleRow
+      label={label}
+      stepper={
+        <Stepper label={label} value={minuteOfDay(value)} step={SLOT_MINUTES} onChange={stepTo}>
+          <TimePicker label={label} value={value} onChange={set} />
+        </Stepper>
+      }
+    />
   );
 }
 
@@ -52,15 +47,16 @@ export function OpenHours({ draft }: { draft: RulesDraft }) {
   }
 
   return (
-    <>
+    <Divided>
       <ToggleItem
         title={t('rules.alwaysOpen')}
         detail={openHours}
         value={isAlwaysOpen}
         onChange={setAlwaysOpen}
       />
-      {!isAlwaysOpen && <Hours of="open" draft={draft} />}
-    </>
+      {!isAlwaysOpen && <ClockRule rule="openFrom" draft={draft} />}
+      {!isAlwaysOpen && <ClockRule rule="openTo" draft={draft} />}
+    </Divided>
   );
 }
 
@@ -68,7 +64,7 @@ export function DaytimeCap({ draft }: { draft: RulesDraft }) {
   const { t } = useWords();
   const isCapped = draft.values.maxDaytimeMin !== null;
   return (
-    <>
+    <Divided>
       <ToggleItem
         title={t('rules.daytimeCap')}
         detail={t('rules.daytimeCapHint')}
@@ -78,9 +74,8 @@ export function DaytimeCap({ draft }: { draft: RulesDraft }) {
         }
       />
       {isCapped && <DurationRule rule="maxDaytimeMin" draft={draft} />}
-      {isCapped && <Hours of="daytime" draft={draft} />}
-    </>
+      {isCapped && <ClockRule rule="daytimeFrom" draft={draft} />}
+      {isCapped && <ClockRule rule="daytimeTo" draft={draft} />}
+    </Divided>
   );
 }
-
-const styles = StyleSheet.create({ hours: { rowGap: space[3], paddingBottom: space[3] } });

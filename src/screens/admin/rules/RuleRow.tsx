@@ -10,7 +10,7 @@ const STEPPER_WIDTH = 168;
 
 interface RuleRowProps {
   label: string;
-  limits: string;
+  limits?: string;
   stepper: ReactNode;
 }
 
@@ -22,7 +22,7 @@ export function RuleRow({ label, limits, stepper, children }: PropsWithChildren<
       <Row wrap>
         <View style={[styles.name, { flexBasis: NAME_WIDTH * fontScale }]}>
           <Txt kind="strong">{label}</Txt>
-          <Txt kind="caption">{limits}</Txt>
+          {limits !== undefined && <Txt kind="caption">{limits}</Txt>}
         </View>
         <View style={[styles.stepper, { flexBasis: STEPPER_WIDTH * fontScale }]}>{stepper}</View>
       </Row>

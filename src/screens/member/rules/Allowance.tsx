@@ -1,4 +1,4 @@
-import { countOnDay, upcomingCount } from '@domain/booking/checks';
+import { countOnDay, notBlocked, upcomingCount } from '@domain/booking/checks';
 import { countingStrikes } from '@domain/booking/strikes';
 
 import { Column, Row } from '@/components/Layout';
@@ -50,7 +50,7 @@ export function Allowance() {
         limit={rules.maxPerDayPerUser}
       />
       <Quota
-        label={t('houseRules.noShows')}
+        label={t(notBlocked(standing) === null ? 'houseRules.noShows' : 'houseRules.noShowsSince')}
         used={countingStrikes(membership.strikes, standing.now).length}
         limit={rules.noShowLimit}
         colour="danger"
