@@ -90,6 +90,7 @@ export const houseRules = {
   used: '{{used}} of {{limit}}',
   upcoming: 'Reservations you hold',
   today: 'Reservations today',
+  seeMine: 'See my reservations',
   noShows: 'No-shows toward a block',
   noShowsSince: 'No-shows since the block',
 };

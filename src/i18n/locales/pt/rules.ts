@@ -93,6 +93,7 @@ export const houseRules: typeof english.houseRules = {
   used: '{{used}} de {{limit}}',
   upcoming: 'Suas reservas em aberto',
   today: 'Reservas de hoje',
+  seeMine: 'Ver minhas reservas',
   noShows: 'Faltas acumuladas',
   noShowsSince: 'Faltas desde o bloqueio',
 };

@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { countOnDay, notBlocked, upcomingCount } from '@domain/booking/checks';
 import { countingStrikes } from '@domain/booking/strikes';
 
+import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
 import { Meter } from '@/components/Meter';
 import { Panel } from '@/components/Panel';
@@ -34,6 +37,7 @@ function Quota({ label, used, limit, colour }: QuotaProps) {
 }
 
 export function Allowance() {
+  const navigation = useNavigation();
   const { t, today } = useWords();
   const { membership, rules } = useBuilding();
   const standing = useStanding();
@@ -54,6 +58,11 @@ export function Allowance() {
         used={countingStrikes(membership.strikes, standing.now).length}
         limit={rules.noShowLimit}
         colour="danger"
+      />
+      <Button
+        look="secondary"
+        label={t('houseRules.seeMine')}
+        onPress={() => navigation.navigate('Home', { screen: 'Reservations' }, { pop: true })}
       />
     </Panel>
   );
