@@ -14,8 +14,8 @@ export const reservations: typeof english.reservations = {
   allowanceHint: 'regras',
   strikes_one: '{{count}} falta nos últimos {{days}} dias',
   strikes_other: '{{count}} faltas nos últimos {{days}} dias',
-  strikesHint_one: 'Com {{limit}}, você fica {{count}} dia sem poder reservar.',
-  strikesHint_other: 'Com {{limit}}, você fica {{count}} dias sem poder reservar.',
+  strikesHint_one: 'Com {{limit}} faltas, você fica {{count}} dia sem poder reservar.',
+  strikesHint_other: 'Com {{limit}} faltas, você fica {{count}} dias sem poder reservar.',
   phase: {
     waiting: 'Sua próxima vez',
     checkIn: 'Check-in aberto',
@@ -127,7 +127,7 @@ export const extend: typeof english.extend = {
 export const trouble: typeof english.trouble = {
   report: 'Relatar um problema',
   kind: 'Qual é o problema?',
-  kinds: { broken: 'Carregador com defeito', occupied: 'Vaga ocupada', no_signal: 'Sem sinal' },
+  kinds: { broken: 'Defeito', occupied: 'Vaga ocupada', no_signal: 'Sem sinal' },
   explained: {
     broken: 'Os administradores são avisados na hora.',
     occupied: 'Os administradores são avisados. Quem passou do horário recebe um lembrete anônimo.',
@@ -145,7 +145,7 @@ export const trouble: typeof english.trouble = {
   disputeOpen: 'Sua contestação está em aberto',
   disputeOpenHint: 'Você recebe um aviso quando um administrador responder.',
   move: 'Trocar',
-  moveTitle: 'Trocar de carregador?',
+  moveTitle: 'Trocar de vaga?',
   moveHint: 'Estes estão livres em todo o seu horário. Escolha um e leia o código dele.',
   otherConnector: 'Outro plugue',
   nowhereToMove: 'Nenhum outro carregador está livre em todo o seu horário.',

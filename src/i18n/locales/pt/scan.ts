@@ -11,7 +11,7 @@ export const scan: typeof english = {
   torchOn: 'Acender a lanterna',
   torchOff: 'Apagar a lanterna',
   again: 'Ler de novo',
-  type: 'Digitar o código',
+  type: 'Digitar código',
   useCamera: 'Usar a câmera',
   typeAny: 'Digite o código do carregador',
   typeAt: 'Digite o código de {{charger}}',

@@ -21,13 +21,13 @@ export function LaterCard({ reservation, charger }: Placed) {
   const navigation = useNavigation();
   const { t, format, timeZone } = useWords();
   const duration = format.duration(minutesOf(reservation));
-  const day = format.date(reservation.end, 'weekdayName');
+  const day = format.date(reservation.end, 'weekday');
   const isOvernight = daysTouched(reservation, timeZone).length > 1;
   return (
     <ItemPanel>
       <Item
         lead={<Emblem icon="flash" />}
-        title={format.slot(reservation)}
+        title={`${format.when(reservation.start)} – ${format.time(reservation.end)}`}
         detail={`${charger.label} · ${charger.station.location}`}
         trail={<Tag label={t('common.status.booked')} tone={RESERVATION_TONES.booked} />}
         onPress={() => navigation.navigate('Reservation', { reservationId: reservation.id })}

@@ -4,9 +4,8 @@ import { isLive } from '@domain/booking/lifecycle';
 import { phaseOf } from '@domain/booking/turn';
 
 import { Emblem } from '@/components/Emblem';
-import { Item } from '@/components/Item';
-import { Column } from '@/components/Layout';
-import { ItemPanel } from '@/components/Panel';
+import { Column, Divider, Row } from '@/components/Layout';
+import { Panel } from '@/components/Panel';
 import { Tag } from '@/components/Tag';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
@@ -29,7 +28,7 @@ function Headline({ reservation, charger }: Placed) {
     <>
       <Column gap={0} style={styles.waiting}>
         <Txt kind="overline" colour="action" centred>
-          {format.date(reservation.start, 'full')}
+          {`${format.date(reservation.start, 'short')} · ${format.times(reservation)}`}
         </Txt>
         <PhaseCountdown reservation={reservation} phase={phase} />
       </Column>
@@ -43,21 +42,26 @@ export function Summary({ reservation, charger }: Placed) {
   const { status } = reservation;
   const { t, format } = useWords();
   return (
-    <ItemPanel>
-      <Column style={styles.headline}>
-        <Headline reservation={reservation} charger={charger} />
-      </Column>
-      <Item
-        lead={<Emblem icon="flash" />}
-        title={charger.label}
-        detail={format.charger(charger)}
-        trail={<Tag label={t(`common.status.${status}`)} tone={RESERVATION_TONES[status]} />}
-      />
-    </ItemPanel>
+    <Panel>
+      <Headline reservation={reservation} charger={charger} />
+      <Divider />
+      <Row gap={3}>
+        <Emblem icon="flash" />
+        <Column gap={0} fill>
+          <Row wrap gap={1}>
+            <Txt kind="strong" style={styles.label}>
+              {charger.label}
+            </Txt>
+            <Tag label={t(`common.status.${status}`)} tone={RESERVATION_TONES[status]} />
+          </Row>
+          <Txt kind="small">{format.charger(charger)}</Txt>
+        </Column>
+      </Row>
+    </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: { paddingTop: space[3], paddingBottom: space[4] },
+  label: { flexGrow: 1, flexShrink: 1 },
   waiting: { alignItems: 'center', paddingTop: space[1] },
 });

@@ -23,7 +23,7 @@ function shareAt({ reservation, phase }: TurnProps, now: Instant): number {
 export function TurnRing(turn: TurnProps) {
   const { t } = useWords();
   const share = useClock((now) => Math.ceil(shareAt(turn, now) * STEPS) / STEPS);
-  const chargingTone = turn.phase === 'charging' ? 'blue' : 'warning';
+  const chargingTone = turn.phase === 'charging' ? 'blue' : 'danger';
   const colour = turn.reservation.status === 'active' ? chargingTone : 'action';
   return (
     <Ring share={share} colour={colour}>

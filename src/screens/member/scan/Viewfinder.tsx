@@ -10,8 +10,11 @@ import { corner, themed, usePalette } from '@/theme';
 import type { Scanner } from './useScanner';
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
-const CORNERS =
-  'M2 22V12A10 10 0 0 1 12 2h10M78 2h10a10 10 0 0 1 10 10v10M98 78v10a10 10 0 0 1-10 10H78M22 98H12A10 10 0 0 1 2 88V78';
+const CORNERS = {
+  d: 'M2 22V12A10 10 0 0 1 12 2h10M78 2h10a10 10 0 0 1 10 10v10M98 78v10a10 10 0 0 1-10 10H78M22 98H12A10 10 0 0 1 2 88V78',
+  fill: 'none',
+  strokeLinecap: 'round',
+} as const;
 
 interface ViewfinderProps {
   camera: Camera;
@@ -40,12 +43,12 @@ export function Viewfinder({ camera, scanner, isTorchOn }: ViewfinderProps) {
       )}
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>
         <Svg width="68%" height="68%" viewBox="0 0 100 100" aria-hidden>
+          {/* The dark edge keeps the marks visible on a white poster. */}
+          <Path {...CORNERS} stroke={palette.scrim} strokeWidth={3.5} />
           <Path
-            d={CORNERS}
-            fill="none"
+            {...CORNERS}
             stroke={scanner.failure ? palette.danger : palette.nightAction}
             strokeWidth={2}
-            strokeLinecap="round"
           />
         </Svg>
       </View>
