@@ -1,14 +1,16 @@
-// What Smart reservation and the queue ask for before the member changes anything.
+// The wishes that Smart reservation and the queue start from, and how one leads to the next.
 import { usualDuration } from './again';
 import { horizon, type Setting } from './availability';
 import { inService } from './chargers';
+import { withinDailyLimit, withinUpcomingLimit, type Standing } from './checks';
 import type { Wish } from './proposals';
 import type { QueueWish } from './queue';
+import type { Refusal } from '../contract/refusals';
 import { CONNECTORS, type Connector, type RuleValues, type SitedCharger } from '../model/building';
 import type { Membership } from '../model/people';
 import type { Interval } from '../time/intervals';
 import { DAY, HOUR, MINUTE, nextBoundary, type Day, type Instant } from '../time/units';
-import { clockOf, dayInterval, dayOf, instantAt, shiftDay } from '../time/zone';
+import { clockOf, dayInterval, dayOf, daysTouched, instantAt, shiftDay } from '../time/zone';
 
 export const WISH_PRESETS = ['soon', 'tonight', 'tomorrow'] as const;
 export type WishPreset = (typeof WISH_PRESETS)[number];
@@ -93,4 +95,14 @@ export function renewedWish(ended: QueueWish, now: Instant): QueueWish {
   const { earliestStart, latestStart } = ended;
   const isAhead = latestStart >= nextBoundary(now);
   return { ...waitFromNow(ended, now), ...(isAhead && { earliestStart, latestStart }) };
+}
+
+/** The limit that keeps the member from taking any slot that the wish could bring. */
+export function limitOnWait(standing: Standing, wish: QueueWish): Refusal | null {
+  const { now, timeZone } = standing;
+  const starts = { start: Math.max(wish.earliestStart ?? now, now), end: wish.latestStart + 1 };
+  const [first = null, ...later] = daysTouched(starts, timeZone).map((day) =>
+    withinDailyLimit(standing, dayInterval(day, timeZone)),
+  );
+  return withinUpcomingLimit(standing) ?? (later.includes(null) ? null : first);
 }

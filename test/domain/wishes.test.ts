@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 
+import { spanOf } from '@domain/booking/lifecycle';
 import { findWishBreach } from '@domain/booking/proposals';
 import { wishOf } from '@domain/booking/queue';
 import {
   WISH_PRESETS,
   connectorChoices,
   fromNextBoundary,
+  limitOnWait,
   presetWindow,
   queueWishFrom,
   renewedWish,
@@ -13,7 +15,7 @@ import {
 } from '@domain/booking/wishes';
 import { nextBoundary } from '@domain/time/units';
 
-import { aCharger, aMembership, aStation, someRules } from '../support/records';
+import { aCharger, aMembership, aReservation, aStation, someRules } from '../support/records';
 import { ZONE, at } from '../support/time';
 
 const need = { durationMin: 60, connector: null };
@@ -93,4 +95,12 @@ test('rejoining keeps times that are still ahead, and renews those that are not'
     earliestStart: null,
     latestStart: at('22:15'),
   });
+});
+
+test('the daily limit stops a wait only if it is reached on every day of it', () => {
+  const membership = aMembership({ holds: [spanOf(aReservation(at('22:00')))] });
+  const standing = { ...standingAt(at('14:20')), membership };
+  const until = (time) => ({ ...need, earliestStart: null, latestStart: at(time) });
+  expect(limitOnWait(standing, until('23:45'))).toEqual({ reason: 'daily_limit', limit: 1 });
+  expect(limitOnWait(standing, until('Wed 00:00'))).toBeNull();
 });

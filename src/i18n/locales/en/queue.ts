@@ -1,10 +1,14 @@
 export const queue = {
   title: 'Virtual queue',
   latestStart: 'Latest start',
-  soonHint: 'Turn off to set an earliest start.',
+  later: 'At a later time',
   alreadyFits: 'Already free, no need to wait',
-  howItWorks:
-    'When a slot that fits comes free, we notify you and hold it for {{duration}}. First come, first served.',
+  how: {
+    order: 'First come, first served',
+    orderDetail: 'Time that comes free goes to the first in line whom it fits.',
+    offer: 'We tell you when it’s your turn',
+    offerDetail: 'The slot is held for {{duration}}, for you to accept or decline.',
+  },
   skipped: 'No slot can be offered to you yet',
   next: 'You are next',
   ahead_one: '{{count}} neighbour is ahead',

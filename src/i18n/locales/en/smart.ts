@@ -1,7 +1,8 @@
 export const smart = {
   when: 'When',
   preset: { soon: 'As soon as possible', tonight: 'Tonight', tomorrow: 'Tomorrow' },
-  adjust: 'Adjust',
+  adjust: 'Adjust times',
+  reset: 'Reset',
   earliestStart: 'Earliest start',
   latestEnd: 'Latest end',
   dayOf: '{{label}}, day: {{day}}',

@@ -10,8 +10,8 @@ export const history: typeof english.history = {
     closedAutomatically: 'Encerrada pelo sistema',
     over: '{{duration}} a mais',
   },
-  addKwh: 'Incluir kWh',
-  addKwhTo: 'Incluir kWh: {{when}}',
+  addKwh: '+ kWh',
+  addKwhTo: 'Informar kWh: {{when}}',
   bookAgain: 'Reservar de novo: {{when}}',
   none: {
     completed: 'Nenhuma recarga ainda',

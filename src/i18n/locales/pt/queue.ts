@@ -3,10 +3,14 @@ import type * as english from '../en/queue';
 export const queue: typeof english.queue = {
   title: 'Fila virtual',
   latestStart: 'Começar até',
-  soonHint: 'Desligue para escolher a partir de quando.',
+  later: 'Mais tarde',
   alreadyFits: 'Já está livre, não precisa esperar',
-  howItWorks:
-    'Quando vagar um horário que sirva, avisamos você e o guardamos por {{duration}}. Vale a ordem de chegada.',
+  how: {
+    order: 'Por ordem de chegada',
+    orderDetail: 'O horário que vagar vai para o primeiro da fila a quem ele servir.',
+    offer: 'Avisamos na sua vez',
+    offerDetail: 'O horário fica guardado por {{duration}}, para você aceitar ou recusar.',
+  },
   skipped: 'Ainda não podemos oferecer um horário',
   next: 'A próxima vez é sua',
   ahead_one: '{{count}} vizinho à sua frente',

@@ -3,7 +3,8 @@ import type * as english from '../en/smart';
 export const smart: typeof english.smart = {
   when: 'Quando',
   preset: { soon: 'O quanto antes', tonight: 'Esta noite', tomorrow: 'Amanhã' },
-  adjust: 'Ajustar',
+  adjust: 'Ajustar horários',
+  reset: 'Recomeçar',
   earliestStart: 'Começar a partir de',
   latestEnd: 'Terminar até',
   dayOf: '{{label}}, dia: {{day}}',
@@ -15,7 +16,7 @@ export const smart: typeof english.smart = {
   },
   book: 'Reservar',
   bookSlot: 'Reservar {{charger}}, {{slot}}',
-  noFit: 'Nenhum horário serve. Entrar na fila?',
+  noFit: 'Sem horário. Entrar na fila?',
   noFitHint: 'Quando um horário assim fica livre, ele é oferecido primeiro à fila.',
   atLimit: 'Você está no seu limite',
   blocked: 'Reservas bloqueadas por enquanto',

@@ -20,6 +20,7 @@ import { NoHistory } from './NoHistory';
 import { PastItem } from './PastItem';
 import { PracticesCard } from './PracticesCard';
 import { EnergySheet } from '../reservations/EnergySheet';
+import { StrikeNote } from '../reservations/StrikeNote';
 
 export function HistoryScreen() {
   const { t, format } = useWords();
@@ -65,6 +66,7 @@ export function HistoryScreen() {
         value={filter}
         onChange={setFilter}
       />
+      {filter === 'missed' && <StrikeNote />}
     </Column>
   );
 

@@ -47,7 +47,9 @@ export function HeldSlot({ offer, expiresAt }: { offer: Reservation; expiresAt: 
           <Item
             lead={<Emblem icon="flash" />}
             title={format.slot(offer)}
-            detail={`${charger.label} · ${format.charger(charger)}`}
+            detail={[charger.label, charger.station.location, format.kW(charger.powerKw)].join(
+              ' · ',
+            )}
           />
           <SlotStrip charger={charger} slot={offer} reservationId={offer.id} />
         </Column>

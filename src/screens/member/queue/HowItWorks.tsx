@@ -1,22 +1,27 @@
-import { withinDailyLimit, withinUpcomingLimit } from '@domain/booking/checks';
-import type { QueueWish } from '@domain/booking/queue';
-import { lasting } from '@domain/time/intervals';
-
-import { Callout } from '@/components/Callout';
-import { useStanding } from '@/hooks/useBuilding';
+import { Emblem } from '@/components/Emblem';
+import { Item } from '@/components/Item';
+import { ItemPanel } from '@/components/Panel';
+import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
 
-/** What waiting leads to, and a warning for a member whom the queue would have to skip. */
-export function HowItWorks({ wish }: { wish: QueueWish }) {
+const STEPS = [
+  { step: 'order', icon: 'people-outline' },
+  { step: 'offer', icon: 'notifications-outline' },
+] as const;
+
+export function HowItWorks() {
   const { t, format } = useWords();
-  const standing = useStanding();
-  const limitAt = (start: number) => withinDailyLimit(standing, lasting(start, wish.durationMin));
-  const firstStart = Math.max(wish.earliestStart ?? 0, standing.now);
-  const limit = withinUpcomingLimit(standing) ?? (limitAt(firstStart) && limitAt(wish.latestStart));
-  const duration = format.duration(standing.rules.queueOfferMin);
-  return limit ? (
-    <Callout tone="warning" title={t('queue.skipped')} text={format.failure(limit)} />
-  ) : (
-    <Callout tone="green" text={t('queue.howItWorks', { duration })} />
+  const duration = format.duration(useBuilding().rules.queueOfferMin);
+  return (
+    <ItemPanel>
+      {STEPS.map(({ step, icon }) => (
+        <Item
+          key={step}
+          lead={<Emblem icon={icon} />}
+          title={t(`queue.how.${step}`)}
+          detail={t(`queue.how.${step}Detail`, { duration })}
+        />
+      ))}
+    </ItemPanel>
   );
 }

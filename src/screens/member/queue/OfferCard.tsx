@@ -39,7 +39,7 @@ function OfferFor({ entryId }: { entryId: string }) {
           <Txt kind="overline" colour="nightLabel" maxFontSizeMultiplier={1.4}>
             {t('queue.offer.held')}
           </Txt>
-          <Countdown until={expiresAt} kind="caption" colour="nightHeading" />
+          <Countdown until={expiresAt} kind="label" colour="nightHeading" />
         </View>
         <Txt kind="strong" colour="nightHeading" maxFontSizeMultiplier={1.4}>
           {slot}

@@ -7,9 +7,8 @@ import { nextBoundary } from '@domain/time/units';
 import { Button } from '@/components/Button';
 import { FailureNote } from '@/components/FailureNote';
 import { Row } from '@/components/Layout';
-import { ItemPanel } from '@/components/Panel';
+import { Switcher } from '@/components/Switcher';
 import { Tag } from '@/components/Tag';
-import { ToggleItem } from '@/components/ToggleItem';
 import type { Action } from '@/hooks/useAction';
 import { useBuilding, useStanding } from '@/hooks/useBuilding';
 import { useProposals } from '@/hooks/useProposals';
@@ -19,6 +18,7 @@ import { Screen } from '@/screens/shared/Screen';
 import { ZoneNote } from '@/screens/shared/StandingNotes';
 
 import { HowItWorks } from './HowItWorks';
+import { LimitNote } from './LimitNote';
 import { NeedInputs } from '../smart/NeedInputs';
 import { ProposalCard } from '../smart/ProposalCard';
 import { useProposalBooking } from '../smart/useProposalBooking';
@@ -61,14 +61,17 @@ export function QueueForm({ prefilled, join }: QueueFormProps) {
         </>
       }
     >
-      <ItemPanel>
-        <ToggleItem
-          title={t('smart.preset.soon')}
-          detail={t('queue.soonHint')}
-          value={wish.earliestStart === null}
-          onChange={(isSoon) => change({ earliestStart: isSoon ? null : nextBoundary(now) })}
-        />
-      </ItemPanel>
+      <Switcher
+        label={t('smart.when')}
+        options={[
+          { value: true, label: t('smart.preset.soon') },
+          { value: false, label: t('queue.later') },
+        ]}
+        value={wish.earliestStart === null}
+        onChange={(isSoon) =>
+          change({ earliestStart: isSoon ? null : (wish.earliestStart ?? nextBoundary(now)) })
+        }
+      />
       <Row gap={3} wrap>
         {wish.earliestStart !== null && (
           <MomentInput
@@ -92,7 +95,8 @@ export function QueueForm({ prefilled, join }: QueueFormProps) {
           <Tag tone="green" label={t('queue.alreadyFits')} />
         </ProposalCard>
       )}
-      <HowItWorks wish={wish} />
+      <LimitNote wish={wish} />
+      <HowItWorks />
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { BlockNote, ZoneNote } from '@/screens/shared/StandingNotes';
 import { AskedFor } from './AskedFor';
 import { GiveUpSheet } from './GiveUpSheet';
 import { HowItWorks } from './HowItWorks';
+import { LimitNote } from './LimitNote';
 
 interface WaitingProps extends Freshness {
   entry: QueueEntry;
@@ -43,6 +44,7 @@ export function Waiting({ entry, hasOtherWish, syncedAt }: WaitingProps) {
     >
       {hasOtherWish && <Callout tone="blue" text={t('queue.onePlace')} />}
       <BlockNote />
+      <LimitNote wish={entry} />
       <Panel>
         <Txt kind="title" role="heading" aria-level={2} aria-live="polite" centred>
           {title}
@@ -60,7 +62,7 @@ export function Waiting({ entry, hasOtherWish, syncedAt }: WaitingProps) {
         </Ring>
       </Panel>
       <AskedFor label={t('queue.askedFor')} wish={entry} />
-      <HowItWorks wish={entry} />
+      <HowItWorks />
       <ZoneNote />
       {isLeaving && (
         <GiveUpSheet way="leaveQueue" entryId={entry.id} onClose={() => setLeaving(false)} />

@@ -1,23 +1,24 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import type { Wish } from '@domain/booking/proposals';
 import { queueWishFrom } from '@domain/booking/wishes';
 
 import { Button } from '@/components/Button';
+import { Callout } from '@/components/Callout';
 import { EmptyView } from '@/components/EmptyView';
-import { FailureNote } from '@/components/FailureNote';
 import type { Failure } from '@/hooks/useAction';
 import { useWords } from '@/i18n/Words';
+
+import type { WishDraft } from './useWishDraft';
 
 /** These are about the member, not about what was entered. */
 const STANDING_REASONS: Failure['reason'][] = ['blocked', 'daily_limit', 'upcoming_limit'];
 
 /** Says what leaves no proposal: a full garage, a limit, or the wish itself. */
-export function NoProposals({ wish, refusal }: { wish: Wish; refusal: Failure | null }) {
+export function NoProposals({ draft, refusal }: { draft: WishDraft; refusal: Failure | null }) {
   const navigation = useNavigation();
   const { t, format } = useWords();
   const openQueue = () =>
-    navigation.dispatch(StackActions.replace('Queue', { wish: queueWishFrom(wish) }));
+    navigation.dispatch(StackActions.replace('Queue', { wish: queueWishFrom(draft.wish) }));
   const openMine = () => navigation.navigate('Home', { screen: 'Reservations' }, { pop: true });
 
   if (!refusal) {
@@ -27,7 +28,10 @@ export function NoProposals({ wish, refusal }: { wish: Wish; refusal: Failure | 
       </EmptyView>
     );
   }
-  if (!STANDING_REASONS.includes(refusal.reason)) return <FailureNote failure={refusal} />;
+  if (!STANDING_REASONS.includes(refusal.reason)) {
+    const reset = { label: t('smart.reset'), onPress: draft.reset };
+    return <Callout tone="danger" text={format.failure(refusal)} action={reset} />;
+  }
   return (
     <EmptyView
       drawing="calendar"

@@ -36,7 +36,7 @@ export function ProposalCard(props: PropsWithChildren<ProposalCardProps>) {
       <Item
         title={slot}
         detail={`${charger.label} · ${format.charger(charger)}`}
-        actions={
+        trail={
           <Button
             look={isBest ? 'primary' : 'secondary'}
             compact

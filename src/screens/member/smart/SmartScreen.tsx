@@ -21,7 +21,7 @@ export function SmartScreen() {
       <WishForm draft={draft} />
       <ZoneNote />
       {proposals.refusal || proposals.data?.length === 0 ? (
-        <NoProposals wish={draft.wish} refusal={proposals.refusal} />
+        <NoProposals draft={draft} refusal={proposals.refusal} />
       ) : (
         <Loaded resource={proposals}>
           {(best) =>

@@ -25,7 +25,6 @@ export function WishForm({ draft }: { draft: WishDraft }) {
   const summary = [
     format.duration(wish.durationMin),
     wish.connector && t(`common.connector.${wish.connector}`),
-    format.slot({ start: wish.earliestStart, end: wish.latestEnd }),
   ];
   return (
     <>

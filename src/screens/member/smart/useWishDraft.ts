@@ -28,6 +28,10 @@ export function useWishDraft() {
     choosePreset: (preset: WishPreset | null) => setWhen(preset ?? window),
     changeWindow: (changes: Partial<WishWindow>) => setWhen({ ...window, ...changes }),
     changeNeed: (changes: Partial<Need>) => setNeed({ ...need, ...changes }),
+    reset() {
+      setWhen('soon');
+      setNeed(usualNeed(building));
+    },
   };
 }
 
