@@ -1,0 +1,164 @@
+import { screen } from '@testing-library/react-native';
+
+import { checkedOut, spanOf } from '@domain/booking/lifecycle';
+import { MINUTE, SECOND } from '@domain/time/units';
+
+import { Failed } from '@/services/failure';
+
+import { aMembership, aReservation } from '../support/records';
+import { at } from '../support/time';
+import { launch, press, settle } from './support/launch';
+
+const proposal = (chargerId, time) => ({ chargerId, start: at(time), end: at(time) + 60 * MINUTE });
+const wait = (time) => settle(() => jest.advanceTimersByTime(time));
+
+const anEntry = (changes = {}) => ({
+  id: 'entry',
+  condoId: 'jacaranda',
+  userId: 'ana',
+  durationMin: 60,
+  earliestStart: null,
+  latestStart: at('21:00'),
+  connector: null,
+  status: 'waiting',
+  position: 3,
+  offeredReservationId: null,
+  offerExpiresAt: null,
+  createdAt: at('14:00'),
+  ...changes,
+});
+
+const offerExpiresAt = at('14:20:05');
+const offer = aReservation(at('18:00'), 60, {
+  provisional: true,
+  queueEntryId: 'entry',
+  offerExpiresAt,
+});
+const offered = anEntry({ status: 'offered', offeredReservationId: offer.id, offerExpiresAt });
+const withOffer = {
+  memberships: [aMembership({ queueEntryId: 'entry' })],
+  queueEntries: [offered],
+  reservations: [offer],
+};
+
+describe('Smart reservation', () => {
+  const destination = { name: 'Smart' };
+
+  test('each proposal says why it was made', async () => {
+    const proposals = [proposal('c2', '14:45'), proposal('c1', '14:30')];
+    await launch({
+      destination,
+      documents: { memberships: [aMembership({ lastChargerId: 'c2' })] },
+      replies: { smartProposals: () => ({ proposals }) },
+    });
+    const card = (name) => screen.getByLabelText(name);
+    expect(card('Bay A2, Today 14:45 – 15:45')).toHaveTextContent(/^15 min laterYour usual/);
+    expect(card('Bay A1, Today 14:30 – 15:30')).toHaveTextContent(/^Earliest startToday/);
+  });
+
+  test('a run of taps on a stepper asks the server once', async () => {
+    const smartProposals = jest.fn(() => ({ proposals: [] }));
+    await launch({ destination, replies: { smartProposals } });
+    for (let tap = 0; tap < 4; tap++) {
+      await press('Increase Duration');
+      await wait(200);
+    }
+    await wait(SECOND);
+    expect(smartProposals.mock.calls.map(([{ durationMin }]) => durationMin)).toEqual([60, 120]);
+  });
+
+  test('proposals move on once their first cell has started', async () => {
+    const smartProposals = jest.fn(() => ({ proposals: [] }));
+    await launch({ now: at('14:29:59'), destination, replies: { smartProposals } });
+    await wait(SECOND);
+    await wait(SECOND);
+    const starts = smartProposals.mock.calls.map(([{ earliestStart }]) => earliestStart);
+    expect(starts).toEqual([at('14:30'), at('14:45')]);
+  });
+});
+
+describe('the queue', () => {
+  const destination = { name: 'Queue' };
+
+  test('the form books a slot that already fits', async () => {
+    const createReservation = jest.fn(() => ({ reservationId: 'new' }));
+    const smartProposals = () => ({ proposals: [proposal('c1', '16:00')] });
+    await launch({ destination, replies: { smartProposals, createReservation } });
+    await press('Book Bay A1, Today 16:00 – 17:00');
+    expect(createReservation.mock.calls).toMatchObject([[{ chargerId: 'c1', start: at('16:00') }]]);
+  });
+
+  test('a member whom the queue would skip is told so', async () => {
+    const holds = [spanOf(aReservation(at('22:00')))];
+    const memberships = [aMembership({ holds, queueEntryId: 'entry' })];
+    await launch({ destination, documents: { memberships, queueEntries: [anEntry()] } });
+    expect(screen.getByText('2 neighbours are ahead')).toBeOnTheScreen();
+    expect(screen.getByText(/limit of 1 a day/)).toBeOnTheScreen();
+  });
+
+  test('a wait that has run out reads so before scheduled work has run', async () => {
+    const joinQueue = jest.fn();
+    const queueEntries = [anEntry({ latestStart: at('14:15') })];
+    await launch({ destination, documents: { queueEntries }, replies: { joinQueue } });
+    expect(screen.getByText('Nothing came free in time')).toBeOnTheScreen();
+    await press('Rejoin queue');
+    expect(joinQueue.mock.calls).toMatchObject([[{ durationMin: 60, latestStart: at('17:30') }]]);
+  });
+
+  test('an offer is accepted from a tab in one tap', async () => {
+    const acceptOffer = jest.fn(() => ({ reservationId: offer.id }));
+    await launch({ documents: withOffer, replies: { acceptOffer } });
+    await press('Accept');
+    expect(acceptOffer).toHaveBeenCalledWith({ entryId: 'entry' });
+  });
+
+  test('the offer’s card leaves at the second of its expiry', async () => {
+    await launch({ documents: withOffer });
+    await wait(4 * SECOND);
+    expect(screen.getByText('0 min 1 s')).toBeOnTheScreen();
+    await wait(SECOND);
+    expect(screen.queryByText('Held for you')).toBeNull();
+  });
+
+  test('an acceptance whose reply was lost can be repeated', async () => {
+    const acceptOffer = jest
+      .fn(async () => ({ reservationId: offer.id }))
+      .mockRejectedValueOnce(new Failed({ reason: 'no_reply' }));
+    const replies = { acceptOffer };
+    const { database } = await launch({ destination, documents: withOffer, replies });
+    await press('Accept slot');
+    await settle(() => database.put('queueEntries', { ...offered, status: 'accepted' }));
+    await press('Accept slot');
+    expect(screen.getByText('Reservation confirmed')).toBeOnTheScreen();
+  });
+});
+
+describe('History', () => {
+  const destination = { name: 'Home', params: { screen: 'History' } };
+  const arrivedAt = (time, changes = {}) =>
+    aReservation(at(time), 60, { status: 'active', checkInAt: at(time), ...changes });
+
+  test('rows carry their flags, also before scheduled work has run', async () => {
+    const reservations = [
+      aReservation(at('14:00')),
+      arrivedAt('09:00'),
+      aReservation(at('Mon 09:00'), 60, { status: 'no_show', excused: true }),
+    ];
+    await launch({ destination, documents: { reservations } });
+    for (const name of [
+      'Tue 8, 14:00–15:00, Bay A1, No-show',
+      'Tue 8, 09:00–11:00, Bay A1, Closed automatically',
+      'Mon 7, 09:00–10:00, Bay A1, No-show, excused',
+    ]) {
+      expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    }
+  });
+
+  test('one charge gives a spoken chart, but no rate yet', async () => {
+    const reservations = [checkedOut(arrivedAt('Mon 09:00'), at('Mon 09:45'), 'member')];
+    await launch({ destination, documents: { reservations } });
+    expect(screen.getByLabelText(/by the week starting on: 7 June, 45 min$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Too little history .* 2 more charges/)).toBeOnTheScreen();
+    expect(screen.queryByText('100%')).toBeNull();
+  });
+});
