@@ -8,7 +8,8 @@ export const reports = {
   aboutEstimates:
     'Charges with no kWh entered are estimated as power × time. That is an upper bound: most cars take less.',
   aboutMonth: 'A charge counts in the month in which it started, from check-in to check-out.',
-  aboutPrice: 'Shares are worked out at {{rate}} per kWh. Plugturn collects no payments.',
+  aboutPrice:
+    'Shares are worked out at {{rate}} per kWh and rounded one by one, so their sum may differ from the total by a few cents. Plugturn collects no payments.',
   printedAt: 'Printed on {{moment}}.',
 
   grouping: 'Grouping',

@@ -42,13 +42,13 @@ export const setUp: typeof english.setUp = {
   step: {
     charger: 'Adicione um carregador',
     rules: 'Escolha as regras',
-    posters: 'Imprima os cartazes de QR',
+    posters: 'Imprima os cartazes',
     neighbours: 'Convide os vizinhos',
   },
   hint: {
     charger: 'Local, conector e potência.',
     rules: 'Padrão, Pernoite ou Escritório.',
-    posters: 'É com eles que se faz o check-in.',
+    posters: 'O check-in é feito pelo QR code de cada um.',
     neighbours: 'Envie o código e aprove os pedidos.',
   },
   rulesLater:

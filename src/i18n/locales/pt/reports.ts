@@ -10,7 +10,8 @@ export const reports: typeof english.reports = {
   aboutEstimates:
     'Recargas sem kWh informado são estimadas por potência × tempo. É um teto: a maioria dos carros consome menos.',
   aboutMonth: 'Cada recarga conta no mês em que começou, do check-in ao check-out.',
-  aboutPrice: 'O rateio usa {{rate}} por kWh. O Plugturn não faz cobranças.',
+  aboutPrice:
+    'O rateio usa {{rate}} por kWh. Cada valor é arredondado, então a soma pode diferir do total em centavos. O Plugturn não faz cobranças.',
   printedAt: 'Impresso em {{moment}}.',
 
   grouping: 'Agrupamento',

@@ -36,9 +36,10 @@ export const ReservationItem = memo(function ReservationItem(props: ReservationI
   const person = usePerson(reservation.userId);
   const [isOpen, setOpen] = useState(false);
 
+  const isRoomy = width / fontScale >= ROOMY_WIDTH;
   const tag = tagOf(reservation, now, t);
   const slot = format.slot(reservation);
-  const place = [charger, person.unitAndPlate].filter(Boolean).join(' · ');
+  const place = [charger, person.unitAndPlate].filter(Boolean).join(isRoomy ? ' · ' : '\n');
   const emblem = showsMember ? (
     <PersonEmblem person={person} />
   ) : (
@@ -47,7 +48,7 @@ export const ReservationItem = memo(function ReservationItem(props: ReservationI
   return (
     <>
       <Item
-        lead={width / fontScale >= ROOMY_WIDTH && emblem}
+        lead={isRoomy && emblem}
         title={showsMember ? person.name : slot}
         detail={showsMember ? `${slot}\n${place}` : charger}
         trail={<Tag {...tag} />}

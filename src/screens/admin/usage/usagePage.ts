@@ -24,7 +24,7 @@ const STYLE = `
   h2 { margin: 20pt 0 2pt; font-size: 13pt; break-after: avoid; }
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
   tr { break-inside: avoid; }
-  th, td { padding: 5pt 0 5pt 8pt; border-bottom: 0.5pt solid ${line}; text-align: right; }
+  th, td { padding: 3.5pt 0 3.5pt 8pt; border-bottom: 0.5pt solid ${line}; text-align: right; }
   th { width: 10%; color: ${quiet}; font-size: 7.5pt; vertical-align: bottom; }
   .name { width: auto; min-width: 42pt; padding-left: 0; text-align: left; overflow-wrap: anywhere; }
   .total td { border-top: 1pt solid ${ink}; border-bottom: 0; font-weight: 700; }
