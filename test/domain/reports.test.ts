@@ -19,7 +19,8 @@ const aCharge = (start, minutes, changes = {}) =>
     ...changes,
   });
 const aNoShow = (changes = {}) => aReservation(at('09:00'), 120, { status: 'no_show', ...changes });
-const anOffer = (start) => aReservation(start, 60, { provisional: true, offerExpiresAt: at('14:25') });
+const anOffer = (start) =>
+  aReservation(start, 60, { provisional: true, offerExpiresAt: at('14:25') });
 
 describe('usage', () => {
   const chargers = [aCharger({ powerKw: 11 })];
@@ -34,7 +35,13 @@ describe('usage', () => {
       chargers,
       [aMembership()],
     );
-    expect(total).toEqual({ charges: 3, minutes: 210, enteredKwh: 6.5, estimatedKwh: 16.5, noShows: 0 });
+    expect(total).toEqual({
+      charges: 3,
+      minutes: 210,
+      enteredKwh: 6.5,
+      estimatedKwh: 16.5,
+      noShows: 0,
+    });
   });
 
   test('leaves out what is excused, cancelled, offered or not over', () => {
@@ -49,7 +56,9 @@ describe('usage', () => {
   });
 
   test('gathers a household however it spells its unit, with deleted accounts last', () => {
-    const people = ['11-2', '4B', '1-12', '4 b', '4-B'].map((unit) => aMembership({ userId: unit, unit }));
+    const people = ['11-2', '4B', '1-12', '4 b', '4-B'].map((unit) =>
+      aMembership({ userId: unit, unit }),
+    );
     const charges = [...people, { userId: 'deleted' }].map(({ userId }) =>
       aCharge(at('08:00'), 60, { userId, kWh: 10 }),
     );
@@ -66,7 +75,8 @@ describe('usage', () => {
 });
 
 describe('demand', () => {
-  const weekly = (start, minutes) => [0, 1, 2, 3].map((week) => aCharge(start - week * 7 * DAY, minutes));
+  const weekly = (start, minutes) =>
+    [0, 1, 2, 3].map((week) => aCharge(start - week * 7 * DAY, minutes));
   const unmet = (count) => Array(count).fill({ status: 'expired', offeredReservationId: null });
 
   test('is a share of all chargers over four weeks, by local hour and across midnight', () => {
@@ -94,14 +104,20 @@ describe('demand', () => {
 
   test('has no share for closed hours, or without a charger', () => {
     const rules = someRules({ openFrom: '07:00', openTo: '20:00' });
-    expect(profileDemand({ ...setting, rules }, 1, [], []).shares[MONDAY].slice(6, 8)).toEqual([null, 0]);
+    expect(profileDemand({ ...setting, rules }, 1, [], []).shares[MONDAY].slice(6, 8)).toEqual([
+      null,
+      0,
+    ]);
     expect(new Set(profileDemand(setting, 0, [], []).shares.flat())).toEqual(new Set([null]));
   });
 
   test('counts a repeated hour twice on both sides of the share', () => {
     const oslo = { ...setting, timeZone: 'Europe/Oslo', now: Date.parse('2027-11-02T12:00Z') };
     const bothTwoOClocks = aCharge(Date.parse('2027-10-31T00:00Z'), 120);
-    expect(peakOf(profileDemand(oslo, 1, [bothTwoOClocks], []).shares[SUNDAY])).toEqual({ hour: 2, share: 2 / 5 });
+    expect(peakOf(profileDemand(oslo, 1, [bothTwoOClocks], []).shares[SUNDAY])).toEqual({
+      hour: 2,
+      share: 2 / 5,
+    });
   });
 
   test.each([
@@ -120,9 +136,15 @@ describe('today', () => {
   const sited = (changes = {}) => ({ ...aCharger(changes), station: aStation() });
 
   test('the booked share has finished stays, but no offers, overdue bookings or closed time', () => {
-    const closed = sited({ closures: [{ start: at('00:00'), end: at('04:00'), reason: 'Service' }] });
+    const closed = sited({
+      closures: [{ start: at('00:00'), end: at('04:00'), reason: 'Service' }],
+    });
     const spans = [aReservation(at('14:00')), anOffer(at('16:00')), aReservation(at('21:00'), 240)];
-    const day = { chargerId: 'c1', spans: spans.map(spanOf), stays: [{ start: at('08:00'), end: at('10:00') }] };
+    const day = {
+      chargerId: 'c1',
+      spans: spans.map(spanOf),
+      stays: [{ start: at('08:00'), end: at('10:00') }],
+    };
     expect(bookedShare(setting, [closed, sited({ id: 'c2', active: false })], [day])).toBe(5 / 20);
     expect(bookedShare(setting, [], [])).toBe(0);
   });
