@@ -11,6 +11,7 @@ const TRANSPILED = [
   '@bugsnag',
   'nanoid',
   'csv-stringify',
+  'ics/',
 ];
 
 const shared = {

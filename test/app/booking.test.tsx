@@ -11,7 +11,7 @@ import { Failed } from '@/services/failure';
 
 import { aCharger, aReservation } from '../support/records';
 import { at } from '../support/time';
-import { launch, press, settle } from './support/launch';
+import { launch, press, requestsTo, settle } from './support/launch';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -28,9 +28,6 @@ const occupancyWith = (reservation) => ({
   spans: [spanOf(reservation)],
   stays: [],
 });
-
-const requestsTo = ({ call }, name) =>
-  call.mock.calls.filter(([called]) => called === name).map(([, request]) => request);
 
 test('a free range is booked in two taps, with a haptic', async () => {
   const services = await launch({

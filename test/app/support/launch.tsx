@@ -23,6 +23,9 @@ export const settle = (step = () => {}) => act(async () => void step());
 export const press = (name: string | RegExp, role = 'button') =>
   settle(() => fireEvent.press(screen.getByRole(role, { name })));
 
+export const requestsTo = ({ call }, name) =>
+  call.mock.calls.filter(([called]) => called === name).map(([, request]) => request);
+
 /**
  * The whole app, with Ana signed in at Jacaranda Court. `documents` replaces whole collections,
  * `replies` answers callables by name, and `destination` is a screen to open.
