@@ -102,14 +102,15 @@ test('the link that opened the app fills in Join and is forgotten, and so is a l
   expect(clearInitialURL).toHaveBeenCalledTimes(2);
 });
 
-test('asking again never shows the earlier rejection, and approval opens the grid', async () => {
+test('a pasted invitation asks again without showing the earlier rejection, and approval opens the grid', async () => {
   const { database } = await launch({
     condoId: null,
     documents: { memberships: [aMembership({ status: 'rejected' })] },
     replies: { joinWithCode: () => ({ condoId: 'jacaranda' }) },
   });
   await press('Join with code');
-  await type('Invite code', 'k7wm-2345');
+  await type('Invite code', 'Join with the code K7WM-2345, or open plugturn://join/K7WM2345');
+  expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7WM2345');
   await press('Ask to join');
   expect(screen.getByRole('button', { name: 'Ask to join' })).toBeBusy();
   await settle(() => database.put('memberships', aMembership({ status: 'pending' })));

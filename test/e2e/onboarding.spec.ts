@@ -88,7 +88,7 @@ test('a member registers a condominium, and has another role in each', async ({
   await phone.field('City').fill('Bogotá');
   await phone.button(/^Time zone, Sao Paulo/).click();
   await phone.field('Search by city or country').fill('BOGOTÁ');
-  await phone.button(/^Bogota, Colombia/).click();
+  await phone.button(/^Bogotá, Colombia/).click();
   await phone.button('Register condominium').click();
 
   await expect(phone.tab(/^Overview/)).toHaveAttribute('aria-selected', 'true');

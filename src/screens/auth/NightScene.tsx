@@ -109,6 +109,7 @@ const useStyles = themed((palette) => ({
   scene: {
     flexGrow: 1,
     minHeight: 150,
+    maxHeight: 316,
     borderRadius: corner.sheet,
     backgroundColor: palette.night,
     overflow: 'hidden',

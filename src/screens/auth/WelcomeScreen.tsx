@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, gap: space[3], paddingHorizontal: space[4], paddingTop: space[3] },
   name: { flexGrow: 1 },
-  pitch: { flexGrow: 1 },
+  pitch: { flexGrow: 1, justifyContent: 'space-evenly' },
   motto: { marginTop: space[1] },
   actions: { padding: space[4] },
 });

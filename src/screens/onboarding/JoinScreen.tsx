@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
+import { inviteCodeIn } from '@domain/access';
 import { requests } from '@domain/contract/requests';
 import { INVITE_CODE_LENGTH } from '@domain/typing';
 
@@ -51,6 +52,7 @@ function JoinForm({ navigation, route }: ScreenProps<'Join'>) {
         value={form.values.code}
         invalid={codeError !== undefined}
         autoFocus={way === 'typed'}
+        extract={inviteCodeIn}
         onChange={(code) => form.set('code', code)}
         onSubmit={() => unit.current?.focus()}
       />

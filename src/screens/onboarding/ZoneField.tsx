@@ -5,7 +5,7 @@ import { offsetLabel } from '@domain/time/labels';
 import { zoneCity } from '@domain/time/zoneSearch';
 
 import { Icon } from '@/components/Icon';
-import { SearchInput } from '@/components/Input';
+import { SearchInput, useInputStyles } from '@/components/Input';
 import { lazyModule } from '@/components/lazy';
 import { Skeleton } from '@/components/Loaded';
 import { Sheet } from '@/components/Sheet';
@@ -14,7 +14,7 @@ import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
 import { useNow } from '@/stores/clock';
 import { useOffline } from '@/stores/connection';
-import { corner, size, space, themed } from '@/theme';
+import { space, themed } from '@/theme';
 
 const ZoneList = lazyModule(() => import('./ZoneList')).component('ZoneList');
 
@@ -47,17 +47,19 @@ interface ZoneFieldProps {
 export function ZoneField({ value, error, locked, onChange }: ZoneFieldProps) {
   const { t } = useWords();
   const styles = useStyles();
-  const isOffline = useOffline();
+  const input = useInputStyles();
+  // Offline, a browser could not fetch the list.
+  const isFixed = useOffline() || locked;
   const [isChoosing, setChoosing] = useState(false);
   const shown = `${zoneCity(value)} (${offsetLabel(useNow(), value)})`;
   return (
-    <View style={styles.field}>
+    <View style={input.field}>
       <Txt kind="label">{t('field.timeZone')}</Txt>
       <Touchable
         label={`${t('field.timeZone')}, ${shown}`}
-        disabled={locked || isOffline}
+        disabled={isFixed}
         onPress={() => setChoosing(true)}
-        style={[styles.box, (locked || isOffline) && styles.fixed]}
+        style={[input.box, styles.box, isFixed && styles.fixed]}
       >
         <Icon name="globe-outline" size={18} colour="quiet" />
         <Txt colour="heading" style={styles.value}>
@@ -83,18 +85,7 @@ export function ZoneField({ value, error, locked, onChange }: ZoneFieldProps) {
 }
 
 const useStyles = themed((palette) => ({
-  field: { gap: 6 },
-  box: {
-    minHeight: size.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space[2],
-    paddingHorizontal: space[3],
-    borderRadius: corner.control,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.card,
-  },
+  box: { paddingRight: space[3] },
   fixed: { borderColor: palette.line, backgroundColor: palette.inset },
   value: { flex: 1 },
 }));
