@@ -30,7 +30,7 @@ export function NightScene() {
         />
         <Path d="M312 24a15 15 0 1 0 15 21 13 13 0 0 1-15-21z" fill={nightBody} />
         <Path
-          d="M134 30h0M222 26h0M256 52h0M280 22h0M340 62h0M172 4h0M96-8h0M38-26h0M204-34h0M296-14h0M132-52h0M332-58h0M250-76h0M64-84h0"
+          d="M134 30h0M222 26h0M256 52h0M280 22h0M340 62h0M172 4h0M96-8h0M38-26h0M204-34h0M296-14h0M132-52h0M332-58h0M250-76h0M64-62h0"
           stroke={nightBody}
           strokeWidth={2.5}
           strokeLinecap="round"
