@@ -4,7 +4,7 @@ export const chargers = {
   free: 'Free now',
   bookedToday: '{{percent}} today',
   add: 'Add chargers',
-  addShort: 'Add chargers',
+  addTitle: 'Add chargers',
   posters: 'Posters',
   printAll: 'Print all posters',
   none: 'No chargers yet',

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { LIMITS } from '@domain/contract/fields';
 
 import { Callout } from '@/components/Callout';
@@ -28,7 +30,7 @@ export function AddChargersSheet({ stationId, onClose }: { stationId?: string; o
   };
   return (
     <FormSheet
-      title={t('chargers.add')}
+      title={t('chargers.addTitle')}
       submitLabel={t('chargers.addCount', { count })}
       form={form}
       onClose={onClose}
@@ -42,29 +44,29 @@ export function AddChargersSheet({ stationId, onClose }: { stationId?: string; o
       {form.values.stationId === NEW_STATION && (
         <StationFields name={form.input('name')} location={form.input('location')} />
       )}
-      <LabelField
-        {...form.input('label')}
-        hint={labels.length > 1 ? preview(labels) : t('chargers.labelHint')}
-      />
+      <LabelField {...form.input('label')} hint={t('chargers.labelHint')} />
       {takenLabel !== undefined && (
         <Callout tone="warning" text={t('chargers.labelTaken', { label: takenLabel })} />
       )}
+      <PlugFields
+        connector={connector}
+        onConnector={(next) => form.set('connector', next)}
+        power={form.input('powerKw')}
+      />
       <Column gap={1}>
         <Txt kind="label">{howMany.label}</Txt>
-        <Row>
-          <Column fill>
+        <Row wrap>
+          <Column style={styles.stepper}>
             <Stepper {...howMany} step={1} min={1} max={LIMITS.chargers}>
               {String(count)}
             </Stepper>
           </Column>
           <PillChoice {...howMany} options={USUAL_COUNTS} />
         </Row>
+        {labels.length > 1 && <Txt kind="small">{preview(labels)}</Txt>}
       </Column>
-      <PlugFields
-        connector={connector}
-        onConnector={(next) => form.set('connector', next)}
-        power={form.input('powerKw')}
-      />
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({ stepper: { flexGrow: 1, flexBasis: 132 } });

@@ -37,8 +37,8 @@ export function GarageSummary({ states, onAdd }: { states: ChargerNow[]; onAdd()
       <Row wrap>
         <Button
           icon="add"
-          label={t('chargers.addShort')}
-          spokenLabel={t('chargers.add')}
+          label={t('chargers.add')}
+
           needsConnection
           onPress={onAdd}
           style={styles.button}

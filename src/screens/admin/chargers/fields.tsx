@@ -70,6 +70,13 @@ export function PlugFields({ connector, onConnector, power }: PlugFieldsProps) {
   const { t } = useWords();
   return (
     <>
+      <Input
+        {...power}
+        label={t('field.powerKw')}
+        placeholder={t('chargers.powerExample')}
+        inputMode="decimal"
+        trail="kW"
+      />
       <Column gap={1}>
         <Txt kind="label">{t('availability.connector')}</Txt>
         <Switcher
@@ -79,13 +86,6 @@ export function PlugFields({ connector, onConnector, power }: PlugFieldsProps) {
           onChange={onConnector}
         />
       </Column>
-      <Input
-        {...power}
-        label={t('field.powerKw')}
-        placeholder={t('chargers.powerExample')}
-        inputMode="decimal"
-        trail="kW"
-      />
     </>
   );
 }

@@ -35,6 +35,7 @@ function Decision({ request }: { request: Membership }) {
 function MemberRecord({ member }: { member: Membership }) {
   const { t } = useWords();
   const record = useMemberRecord(member.userId);
+  const isMember = member.status === 'approved';
   const reservations = record.data ?? [];
   return (
     <FlatList
@@ -48,7 +49,7 @@ function MemberRecord({ member }: { member: Membership }) {
         <Column>
           <MemberCard member={member} />
           <MemberBlock member={member} />
-          {member.status === 'approved' && <MemberActions member={member} />}
+          {isMember && <MemberActions member={member} />}
           {reservations.length > 0 && (
             <Txt kind="overline" role="heading" aria-level={2} style={styles.heading}>
               {t('member.record')}
@@ -59,13 +60,15 @@ function MemberRecord({ member }: { member: Membership }) {
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
         <Loaded resource={record} panels={1}>
-          {() => (
-            <EmptyView
-              drawing="calendar"
-              title={t('member.noRecord')}
-              text={t('member.noRecordHint')}
-            />
-          )}
+          {() =>
+            isMember && (
+              <EmptyView
+                drawing="calendar"
+                title={t('member.noRecord')}
+                text={t('member.noRecordHint')}
+              />
+            )
+          }
         </Loaded>
       }
       keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
 import { RULE_BOUNDS } from '@domain/rules';
 
-import { PillChoice } from '@/components/PillChoice';
 import { Stepper } from '@/components/Stepper';
+import { Switcher } from '@/components/Switcher';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
 import { useRuleWording } from '@/screens/member/rules/useRuleWording';
@@ -10,7 +10,7 @@ import { RuleRow } from './RuleRow';
 import type { RulesDraft } from './useRulesDraft';
 
 /** One tap gets close, and the stepper does the rest. */
-const USUAL_HOURS = { maxDurationMin: [2, 4, 8, 12, 24], maxDaytimeMin: [1, 2, 4, 6, 8] };
+const USUAL_HOURS = { maxDurationMin: [2, 4, 8, 12, 18, 24], maxDaytimeMin: [1, 2, 3, 4, 6, 8] };
 
 export function DurationRule({
   rule,
@@ -41,9 +41,9 @@ export function DurationRule({
         </Stepper>
       }
     >
-      <PillChoice
+      <Switcher
         {...choice}
-        layout="spread"
+
         options={usual.map((value) => ({ value, label: format.duration(value) }))}
       />
       <Txt kind="small">{sentenceFor(rule)}</Txt>
