@@ -13,7 +13,9 @@ import { usePhoneZone } from '@/i18n/locale';
 import { WordsProvider } from '@/i18n/Words';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { CrashBoundary } from '@/screens/account/CrashBoundary';
+import { forgetEverything } from '@/services/savedData';
 import type { Services } from '@/services/types';
+import { useConnection } from '@/stores/connection';
 import { useStoresRestored } from '@/stores/persistence';
 import { SchemeContext, size, themed } from '@/theme';
 import { FONT_FILES } from '@/theme/fonts';
@@ -35,8 +37,15 @@ function Screens() {
   const { crashes } = useServices();
   useSilenceWhenSignedOut();
   useEffect(() => void SplashScreen.hideAsync(), []);
+
+  function recoverFrom(error: Error) {
+    crashes?.report(error);
+    // The saved copy of a document that caused it would cause it again at every start.
+    if (useConnection.getState().hasNetwork) void forgetEverything();
+  }
+
   return (
-    <CrashBoundary onCrash={(error) => crashes?.report(error)}>
+    <CrashBoundary onCrash={recoverFrom}>
       <AppNavigator />
     </CrashBoundary>
   );

@@ -4,6 +4,7 @@ import { Appearance } from 'react-native';
 
 import { startBugsnag } from '@/services/bugsnag';
 import { Failed } from '@/services/failure';
+import { loadSaved } from '@/services/savedData';
 import { useConnection } from '@/stores/connection';
 
 import { aCharger, aUser } from '../support/records';
@@ -71,6 +72,7 @@ test('a screen that crashes is reported, and there is a way back', async () => {
   expect(crashes.setUser).toHaveBeenCalledWith('ana');
   await settle(() => database.put('chargers', aCharger({ closures: null })));
   expect(crashes.report).toHaveBeenCalledWith(expect.any(TypeError));
+  expect(await loadSaved('ana', { condoId: 'jacaranda', name: 'chargers' })).toBeNull();
   database.put('chargers', aCharger());
   await press('Back to the start');
   expect(screen.getByText('Bay A1')).toBeOnTheScreen();
