@@ -14,7 +14,7 @@ export const inbox = {
     denied: 'Notifications are off',
     deniedOnPhone: 'Notices still reach your inbox, but this phone cannot remind you of your turn.',
     deniedInBrowser:
-      'Notices still reach your inbox. To allow notifications, open the site settings beside your browser’s address bar.',
+      'Notices still reach your inbox. To allow notifications, open the site settings beside the address bar.',
     openSettings: 'Open settings',
   },
 };

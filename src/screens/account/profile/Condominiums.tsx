@@ -12,7 +12,7 @@ import { Loaded } from '@/components/Loaded';
 import { ItemPanel } from '@/components/Panel';
 import { useMemberships } from '@/hooks/useAccount';
 import { useWords } from '@/i18n/Words';
-import { enterCondominium } from '@/navigation/enter';
+import { openMembership } from '@/screens/onboarding/openMembership';
 import { useSession } from '@/stores/session';
 
 import { LeaveSheet } from './LeaveSheet';
@@ -21,14 +21,13 @@ function MembershipItem({ membership, onLeave }: { membership: Membership; onLea
   const { condoId, condoName: name, role, unit } = membership;
   const { t } = useWords();
   const isOpen = useSession((session) => session.condoId === condoId);
-  const enter = () => enterCondominium(condoId, role === 'admin' ? 'manage' : 'book');
   const facts = [t(`common.role.${role}`), unit, t(isOpen ? 'profile.open' : 'profile.switch')];
   return (
     <Item
       lead={<Emblem icon="business" tone={isOpen ? 'green' : 'neutral'} />}
       title={name}
       detail={facts.filter(Boolean).join(' · ')}
-      onPress={isOpen ? undefined : enter}
+      onPress={isOpen ? undefined : () => openMembership(membership)}
       actions={
         <Button
           look="secondary"

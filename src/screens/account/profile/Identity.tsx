@@ -6,7 +6,6 @@ import type { User } from '@domain/model/people';
 import { dayLabel } from '@domain/time/labels';
 import { dayOf } from '@domain/time/zone';
 
-import { Button } from '@/components/Button';
 import { Emblem } from '@/components/Emblem';
 import { Icon } from '@/components/Icon';
 import { Item } from '@/components/Item';
@@ -44,17 +43,8 @@ export function Identity({ user }: { user: User }) {
           lead={<Emblem icon="mail" tone={emailConfirmed ? 'green' : 'warning'} />}
           title={user.email}
           detail={t(emailConfirmed ? 'profile.emailConfirmed' : 'profile.emailUnconfirmed')}
-          trail={emailConfirmed && <Icon name="shield-checkmark" size={18} colour="action" />}
-          actions={
-            !emailConfirmed && (
-              <Button
-                compact
-                label={t('profile.confirm')}
-                spokenLabel={t('profile.confirmEmail')}
-                onPress={() => navigation.navigate('ConfirmEmail')}
-              />
-            )
-          }
+          trail={emailConfirmed ? <Icon name="shield-checkmark" size={18} colour="action" /> : null}
+          onPress={emailConfirmed ? undefined : () => navigation.navigate('ConfirmEmail')}
         />
         <Item
           lead={<Emblem icon="car-sport" />}

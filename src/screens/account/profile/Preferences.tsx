@@ -1,13 +1,10 @@
-import { LANGUAGES, type Language } from '@domain/model/people';
+import { LANGUAGES } from '@domain/model/people';
 
 import { Labelled } from '@/components/Labelled';
 import { Panel } from '@/components/Panel';
 import { Switcher } from '@/components/Switcher';
 import { useWords } from '@/i18n/Words';
 import { useChoices } from '@/stores/choices';
-
-/** Each in its own words, for someone who cannot read the present one. */
-const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', pt: 'Português' };
 
 export function Preferences() {
   const { t } = useWords();
@@ -20,7 +17,7 @@ export function Preferences() {
           label={t('profile.language')}
           options={[
             automatic,
-            ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+            ...LANGUAGES.map((lng) => ({ value: lng, label: t('welcome.language', { lng }) })),
           ]}
           value={choices.language}
           onChange={(language) => useChoices.setState({ language })}

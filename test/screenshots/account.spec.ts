@@ -1,0 +1,96 @@
+import { Condo, book } from '../../dev/sandbox/Condo';
+import { callAs, expect, test } from '../e2e/support/fixtures';
+import { at } from '../support/time';
+
+const LONG_NAME = 'Edifício Comercial Presidente Juscelino Kubitschek, Torre Norte';
+
+const setPermission = ({ page }, value) =>
+  page.addInitScript(
+    (state) => Object.defineProperty(Notification, 'permission', { value: state }),
+    value,
+  );
+
+test('profile and inbox', async ({ phone, livedIn }) => {
+  const { condo, bays, people } = livedIn;
+  const { ana, helena } = people;
+  const { t } = phone;
+  await Condo.register(ana, { name: 'Paulista Tower' });
+  await setPermission(phone, 'default');
+  await phone.launchAs(ana, condo.condoId);
+  await phone.tab(t('common.tab.Profile')).click();
+  await phone.capture('profile');
+  await phone.button(t('profile.edit')).click();
+  await phone.capture('profile-edit');
+  await phone.button(t('common.close')).click();
+  await phone.button(t('profile.leave.spoken', { name: 'Jacaranda Court' })).click();
+  await phone.capture('profile-leave');
+  await phone.button(t('profile.leave.keep')).click();
+  await phone.text(/^Plugturn \d/).evaluate((foot) => foot.scrollIntoView());
+  await phone.capture('profile-end');
+  await phone.button(t('profile.signOut.action')).click();
+  await phone.capture('profile-sign-out');
+  await phone.button(t('common.cancel')).click();
+  await phone.button(t('profile.delete.action')).click();
+  await phone.capture('profile-delete');
+  await phone.button(t('profile.delete.confirm')).click();
+  await expect(phone.button(t('profile.lastAdmin.appoint'))).toBeVisible();
+  await phone.capture('profile-last-admin');
+  await phone.button(t('common.cancel')).click();
+
+  const reservation = await book(ana, bays.a1, at('22:00'), 90);
+  await callAs(helena, 'cancelReservation', { ...reservation, reason: 'Floor painting' });
+  await expect(phone.button(/Floor painting/)).toBeVisible();
+  await phone.capture('push');
+  await phone.page.reload();
+  await phone.button(new RegExp(t('common.inboxUnread', { unread: '.+' }))).click();
+  const marks = phone.button(new RegExp(`^${t('inbox.markOne', { title: '' })}`));
+  await marks.nth(2).click();
+  await phone.capture('inbox');
+  await phone.page.context().setOffline(true);
+  await expect(phone.text(t('common.offline'))).toBeVisible();
+  await phone.capture('inbox-offline');
+});
+
+test('a new account, a crash and an interrupted deletion', async ({ phone, sandbox, faults }) => {
+  const { t } = phone;
+  const { store } = sandbox.server;
+  const maria = await sandbox.signUp(
+    'Maria Eduarda de Albuquerque Figueiredo',
+    'maria.eduarda.albuquerque@example.com',
+    false,
+  );
+  const { condoId } = await Condo.register(maria, { name: LONG_NAME });
+  await setPermission(phone, 'denied');
+  await phone.launchAs(maria, condoId);
+  await phone.button(t('common.inbox')).click();
+  await phone.capture('inbox-empty');
+  await phone.button(t('inbox.chooseNotices')).click();
+  await phone.capture('account');
+  await phone.page.context().setOffline(true);
+  await phone.button(t('profile.edit')).click();
+  await phone.capture('profile-edit-offline');
+  await phone.button(t('common.close')).click();
+  await phone.text(t('profile.togglesNote')).scrollIntoViewIfNeeded();
+  await phone.capture('account-offline');
+  await phone.page.context().setOffline(false);
+
+  const profile = store.ref(['users', maria.uid]);
+  await phone.page.route(/deleteAccount$/, (route) => route.abort());
+  await phone.button(t('profile.delete.action')).click();
+  await phone.button(t('profile.delete.confirm')).click();
+  await expect(phone.text(t('failure.no_reply'))).toBeVisible();
+  await phone.capture('profile-delete-failed');
+
+  await profile.update({ toggles: null });
+  await expect(phone.text(t('profile.crash.title'))).toBeVisible();
+  await phone.capture('crash');
+  expect(faults.splice(0)).toEqual([expect.stringContaining('TypeError')]);
+
+  await profile.delete();
+  await phone.button(t('profile.crash.restart')).click();
+  await expect(phone.button(t('profile.delete.finish'))).toBeVisible();
+  await phone.capture('deletion-interrupted');
+  await phone.page.route(/deleteAccount$/, () => {});
+  await phone.button(t('profile.delete.finish')).click();
+  await phone.capture('deletion-running');
+});
