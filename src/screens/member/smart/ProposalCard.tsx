@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Proposal } from '@domain/booking/proposals';
 
@@ -24,10 +24,23 @@ interface ProposalCardProps {
 export function ProposalCard(props: PropsWithChildren<ProposalCardProps>) {
   const { proposal, isBest, booking } = props;
   const { t, format } = useWords();
+  const hasLargeText = useWindowDimensions().fontScale > 1.3;
   const charger = useBuilding().chargerById.get(proposal.chargerId);
   if (!charger) return null;
   const slot = format.slot(proposal);
   const isPicked = booking.underWay === proposal;
+  const button = (
+    <Button
+      look={isBest ? 'primary' : 'secondary'}
+      compact
+      label={t('smart.book')}
+      spokenLabel={t('smart.bookSlot', { charger: charger.label, slot })}
+      needsConnection
+      pending={isPicked}
+      disabled={booking.underWay !== null && !isPicked}
+      onPress={() => booking.book(proposal)}
+    />
+  );
   return (
     <Panel role="group" aria-label={`${charger.label}, ${slot}`} style={styles.card}>
       <Row gap={1} wrap>
@@ -36,22 +49,11 @@ export function ProposalCard(props: PropsWithChildren<ProposalCardProps>) {
       <Item
         title={slot}
         detail={`${charger.label} · ${format.charger(charger)}`}
-        trail={
-          <Button
-            look={isBest ? 'primary' : 'secondary'}
-            compact
-            label={t('smart.book')}
-            spokenLabel={t('smart.bookSlot', { charger: charger.label, slot })}
-            needsConnection
-            pending={isPicked}
-            disabled={booking.underWay !== null && !isPicked}
-            onPress={() => booking.book(proposal)}
-          />
-        }
+        {...(hasLargeText ? { actions: button } : { trail: button })}
       />
       <SlotStrip charger={charger} slot={proposal} />
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: space[3] } });
+const styles = StyleSheet.create({ card: { gap: 0, padding: space[3] } });
