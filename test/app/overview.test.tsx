@@ -5,6 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { FlatList } from 'react-native';
 
 import { sumUsage } from '@domain/reports/usage';
+import { RULE_PRESETS } from '@domain/rules';
 import { HOUR } from '@domain/time/units';
 
 import { Failed } from '@/services/failure';
@@ -50,6 +51,18 @@ test('Admin home draws a few of 100 chargers, and never reads the whole roster',
     ({ collection, where }) => collection === 'memberships' && where?.[0][0] === 'condoId',
   );
   expect(rosters.filter(({ limit }) => !limit)).toEqual([]);
+});
+
+test('a building with no reservation yet takes a preset from its checklist', async () => {
+  const { call } = await manage({ reservations: [] });
+  await press(/^Choose the rules/);
+  await press('Workplace', 'radio');
+  await press('Use these rules');
+  expect(call).toHaveBeenCalledWith('updateRules', {
+    condoId: 'jacaranda',
+    rules: RULE_PRESETS.workplace,
+  });
+  expect(screen.queryByText('Use these rules')).toBeNull();
 });
 
 test('a free charger says when it closes today', async () => {
