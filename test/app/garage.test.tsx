@@ -11,7 +11,7 @@ import { useChoices } from '@/stores/choices';
 
 import { aCharger, aMembership, aReservation, someRules } from '../support/records';
 import { at } from '../support/time';
-import { launch, press, settle } from './support/launch';
+import { launch, press, requestsTo, settle } from './support/launch';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
@@ -56,9 +56,7 @@ test('250 requests are approved in calls of at most 100', async () => {
   });
   await press('Approve several');
   await press('Approve 250 requests');
-  const batches = call.mock.calls
-    .filter(([name]) => name === 'approveMembers')
-    .map(([, { userIds }]) => userIds);
+  const batches = requestsTo({ call }, 'approveMembers').map(({ userIds }) => userIds);
   expect(batches.map(({ length }) => length)).toEqual([100, 100, 50]);
   expect(new Set(batches.flat()).size).toBe(250);
 });
