@@ -55,6 +55,7 @@ export function AddChargersSheet({ stationId, onClose }: { stationId?: string; o
       />
       <Column gap={1}>
         <Txt kind="label">{howMany.label}</Txt>
+        {labels.length > 1 && <Txt kind="small">{preview(labels)}</Txt>}
         <Row wrap>
           <Column style={styles.stepper}>
             <Stepper {...howMany} step={1} min={1} max={LIMITS.chargers}>
@@ -63,7 +64,6 @@ export function AddChargersSheet({ stationId, onClose }: { stationId?: string; o
           </Column>
           <PillChoice {...howMany} options={USUAL_COUNTS} />
         </Row>
-        {labels.length > 1 && <Txt kind="small">{preview(labels)}</Txt>}
       </Column>
     </FormSheet>
   );

@@ -10,7 +10,7 @@ import { RuleRow } from './RuleRow';
 import type { RulesDraft } from './useRulesDraft';
 
 /** One tap gets close, and the stepper does the rest. */
-const USUAL_HOURS = { maxDurationMin: [2, 4, 8, 12, 18, 24], maxDaytimeMin: [1, 2, 3, 4, 6, 8] };
+const USUAL_HOURS = { maxDurationMin: [4, 8, 12, 18, 24], maxDaytimeMin: [1, 2, 4, 6, 8] };
 
 export function DurationRule({
   rule,
