@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { minutesOf } from '@domain/time/intervals';
 import { daysTouched } from '@domain/time/zone';
@@ -20,6 +20,8 @@ import type { Placed } from './placed';
 export function LaterCard({ reservation, charger }: Placed) {
   const navigation = useNavigation();
   const { t, format, timeZone } = useWords();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoom = width / fontScale >= 375;
   const duration = format.duration(minutesOf(reservation));
   const day = format.date(reservation.end, 'weekday');
   const isOvernight = daysTouched(reservation, timeZone).length > 1;
@@ -29,7 +31,7 @@ export function LaterCard({ reservation, charger }: Placed) {
         lead={<Emblem icon="flash" />}
         title={`${format.when(reservation.start)} – ${format.time(reservation.end)}`}
         detail={`${charger.label} · ${charger.station.location}`}
-        trail={<Tag label={t('common.status.booked')} tone={RESERVATION_TONES.booked} />}
+        trail={hasRoom && <Tag label={t('common.status.booked')} tone={RESERVATION_TONES.booked} />}
         onPress={() => navigation.navigate('Reservation', { reservationId: reservation.id })}
       />
       <Row wrap style={styles.foot}>

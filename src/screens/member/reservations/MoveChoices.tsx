@@ -6,6 +6,7 @@ import { moveTargets } from '@domain/booking/turn';
 import { Callout } from '@/components/Callout';
 import { Emblem } from '@/components/Emblem';
 import { Item } from '@/components/Item';
+import { Row } from '@/components/Layout';
 import { Skeleton } from '@/components/Loaded';
 import { Divided } from '@/components/Panel';
 import { Tag } from '@/components/Tag';
@@ -50,10 +51,15 @@ export function MoveChoices({ reservation, charger, onChosen }: Placed & { onCho
               lead={<Emblem icon="flash" tone={fits ? 'green' : 'neutral'} />}
               title={target.label}
               detail={format.charger(target)}
-              trail={warning && <Tag label={warning} tone="warning" />}
               spokenTrail={warning}
               onPress={() => choose(target.id)}
-            />
+            >
+              {warning && (
+                <Row>
+                  <Tag label={warning} tone="warning" />
+                </Row>
+              )}
+            </Item>
           );
         })}
       </Divided>
