@@ -114,6 +114,7 @@ const CHECKS = {
   accept: [...ACCESS, notClosed],
   checkIn: [isMember, chargerInService],
   shorten: [isMember],
+  amend: [isMember],
 } satisfies Record<string, Check<Situation>[]>;
 
 export type Purpose = keyof typeof CHECKS;

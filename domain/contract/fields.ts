@@ -25,7 +25,11 @@ export const LIMITS = {
 const OFF_GRID: Reason = 'field_off_grid';
 const NOT_EMAIL: Reason = 'email_invalid';
 
-const trimmed = (limit: number) => v.pipe(v.string(), v.trim(), v.maxLength(limit));
+/** Firestore cannot store half of an emoji. */
+const WHOLE_CHARACTERS = /^[^\ud800-\udfff]*$/u;
+
+const trimmed = (limit: number) =>
+  v.pipe(v.string(), v.trim(), v.maxLength(limit), v.regex(WHOLE_CHARACTERS));
 
 export const requiredText = (limit: number) => v.pipe(trimmed(limit), v.nonEmpty());
 

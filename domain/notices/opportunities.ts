@@ -1,6 +1,8 @@
 import { freeRanges, openHours, type Setting } from '../booking/availability';
+import { isOverstaying, withOverstay } from '../booking/lifecycle';
 import type { SitedCharger } from '../model/building';
 import type { Membership } from '../model/people';
+import type { Span } from '../model/reservations';
 import { minutesOf, type Interval } from '../time/intervals';
 import { DAY, HOUR, ceilToSlot, type Instant } from '../time/units';
 import { clockOf, dayInterval, dayOf } from '../time/zone';
@@ -20,10 +22,11 @@ export const worthAnnouncing = (freed: Interval, now: Instant): boolean =>
 export function findOpportunity(
   setting: Setting,
   charger: SitedCharger,
-  taken: readonly Interval[],
+  spans: readonly Span[],
   freed: Interval,
 ): Interval | undefined {
   const { now, timeZone } = setting;
+  const taken = spans.map((span) => (isOverstaying(span, now) ? withOverstay(span) : span));
   return freeRanges(openHours(setting, ahead(freed, now)), charger, taken).find(
     (range) =>
       minutesOf(range) >= MIN_OPPORTUNITY_MIN &&

@@ -24,7 +24,7 @@ function originOf({ auth, rawRequest }: CallableRequest): Origin {
 /** `connect` runs for each invocation, since secrets can be read only then. */
 export function createFunctions(
   connect: () => Server | Promise<Server>,
-  options: Pick<GlobalOptions, 'region' | 'secrets'>,
+  options: Pick<GlobalOptions, 'region' | 'secrets' | 'maxInstances'>,
 ) {
   const callables = (Object.keys(requests) as CallableName[]).map((name) => {
     const answer = async (request: CallableRequest) =>

@@ -39,5 +39,7 @@ let server: Server | undefined;
 // Assigned whole, which keeps the functions' names flat.
 module.exports = createFunctions(() => (server ??= buildServer()), {
   region,
+  // Each instance takes 80 calls at once. This bounds the bill, and the quota that a deploy claims.
+  maxInstances: 10,
   secrets: [smtpUrl, hashKey],
 });

@@ -31,6 +31,8 @@ test.each([
   ['0', kWh, 0],
   ['-1', kWh, refusal('field_too_low', 0)],
   [301, kWh, refusal('field_too_high', 300)],
+  ['Ana 🚗', field.name, 'Ana 🚗'],
+  ['Ana 🚗'.slice(0, -1), field.name, refusal('field_invalid')],
   ['   ', field.name, refusal('field_required')],
   ['x'.repeat(81), field.name, refusal('field_too_long', 80)],
   [' abc1d23 ', field.plate, 'ABC1D23'],

@@ -101,3 +101,18 @@ for (const [commits, finisher] of [
     },
   );
 }
+
+scenario(
+  'signing in by code during an interrupted deletion brings nothing back',
+  async ({ sandbox, ana }) => {
+    await expect(
+      sandbox.as(ana.token, dyingAfter(1, sandbox.server)).call('deleteAccount', {}),
+    ).rejects.toThrow(Crash);
+    await sandbox.as(null).call('requestEmailCode', ana);
+    await sandbox
+      .as(null)
+      .call('verifyEmailCode', { ...ana, code: sandbox.sentMail.at(-1).subject.slice(0, 6) });
+    await sandbox.passTo(at('09:01'));
+    expect(await tracesOf(ana, sandbox)).toEqual([]);
+  },
+);

@@ -192,3 +192,17 @@ scenario('a missed reservation cannot be moved', async ({ sandbox, ana, c1, c2 }
     'check_in_closed',
   );
 });
+
+scenario(
+  'someone who has left can check out, but not change the kWh afterwards',
+  async ({ ana, c1, condoId, plugIn }) => {
+    const made = await plugIn(ana, c1, '10:00');
+    await ana.call('leaveCondominium', { condoId });
+    const checkOut = (kWh) => outcome(ana.call('checkOut', { ...made, kWh }));
+    expect([await checkOut(40), await checkOut(40), await checkOut(0)]).toEqual([
+      'ok',
+      'ok',
+      'not_member',
+    ]);
+  },
+);

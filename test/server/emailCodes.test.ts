@@ -132,10 +132,12 @@ scenario(
   'mail that cannot be sent is said so, and can be asked for again at once',
   async ({ sandbox, ana }) => {
     const broken = { ...sandbox.server, mail: { send: () => Promise.reject(new Error('down')) } };
-    expect(await outcome(sandbox.as(null, broken).call('requestEmailCode', ana))).toBe(
-      'mail_failed',
-    );
-    expect(sandbox.errors.splice(0)).toMatchObject([{ event: 'code_not_sent' }]);
+    for (let tries = 0; tries < 11; tries++) {
+      expect(await outcome(sandbox.as(null, broken).call('requestEmailCode', ana))).toBe(
+        'mail_failed',
+      );
+      expect(sandbox.errors.splice(0)).toMatchObject([{ event: 'code_not_sent' }]);
+    }
     expect(await outcome(codeFor(sandbox, ana.email))).toBe('ok');
   },
 );

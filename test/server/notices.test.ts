@@ -127,3 +127,14 @@ scenario(
     expect(await all('deviceTokens')).toEqual([]);
   },
 );
+
+scenario('time is announced once, and not while a car is still on the charger', async (world) => {
+  const { sandbox, helena, bruno, c1, plugIn } = world;
+  const { brunoFrees, heardBy } = await regulars(world);
+  await brunoFrees('18:00');
+  await brunoFrees('18:00');
+  await book(bruno, c1, at('11:00'));
+  await plugIn(helena, c1, '10:00');
+  await sandbox.passTo(at('11:15'));
+  expect(await heardBy(world.ana)).toEqual([at('18:00')]);
+});

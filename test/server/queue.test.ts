@@ -234,3 +234,29 @@ scenario(
     expect(await entry(await queue(ana, '13:00'))).toMatchObject({ position: 2 });
   },
 );
+
+scenario(
+  'bookings that race for a no-show’s time all let the queue have it first',
+  async ({ sandbox, ana, bruno, c1, queue, entry, newMembers }) => {
+    await book(ana, c1, at('10:00'), 120);
+    const his = await queue(bruno, '11:00');
+    const rivals = await newMembers(4);
+    sandbox.now = at('10:15');
+    expect(await outcomes(rivals.map((rival) => book(rival, c1, at('10:15'))))).toEqual(
+      Array(4).fill('overlap'),
+    );
+    expect(await entry(his)).toMatchObject({ status: 'offered' });
+  },
+);
+
+scenario(
+  'a charger that someone had to move off is not offered, one closed automatically is',
+  async ({ sandbox, ana, bruno, c1, c2, plugIn, queue, entry }) => {
+    const hers = await plugIn(ana, c1, '10:00');
+    const his = await queue(bruno, '13:00');
+    await ana.call('moveReservation', { ...hers, code: c2.code });
+    expect(await entry(his)).toMatchObject({ status: 'waiting' });
+    await sandbox.passTo(at('12:00'));
+    expect(await entry(his)).toMatchObject({ status: 'offered' });
+  },
+);

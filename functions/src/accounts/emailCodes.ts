@@ -2,7 +2,7 @@ import type { Refusal } from '@domain/contract/refusals';
 import { MINUTE } from '@domain/time/units';
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_MINUTES, EMAIL_CODE_PAUSE } from '@domain/typing';
 
-import { allow, throttled } from './throttle';
+import { allow, refund, throttled } from './throttle';
 import type { Handler, Visit } from '../calls/handler';
 import { codeMail } from '../mail/messages';
 import { refuse, refuseIf } from '../refuse';
@@ -38,8 +38,12 @@ export const requestEmailCode: Handler<'requestEmailCode', Visit> = async (visit
     await visit.mail.send(codeMail(email, language, code, EMAIL_CODE_MINUTES));
   } catch (error) {
     logFailure(visit.log, 'code_not_sent', {}, error);
-    // Nothing arrived, so there is no pause to sit out.
-    await visit.store.ref(['emailCodes', id]).delete();
+    // An outage costs the person no pause and no allowance. The code stays, in case it did arrive.
+    await transact(visit, async (attempt) => {
+      await refund(visit, attempt, 'codesPerAddress', email);
+      const [unsent] = await attempt.watch(['emailCodes', id]);
+      if (unsent) attempt.put('emailCodes', { ...unsent, sentAt: 0 });
+    });
     refuse({ reason: 'mail_failed' });
   }
 };

@@ -10,7 +10,8 @@ import type { Handler, Visit } from '../calls/handler';
 import { refuse } from '../refuse';
 import { digest } from '../store/ids';
 import { having } from '../store/queries';
-import { codeOf, transact, type Work } from '../work/work';
+import { codeOf } from '../work/failures';
+import { transact, type Work } from '../work/work';
 
 /** Gives null where Firebase Auth has no such user. */
 export const unlessMissing = <T>(request: Promise<T>): Promise<T | null> =>

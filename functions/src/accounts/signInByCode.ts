@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { SECOND } from '@domain/time/units';
 
 import { redeemCode } from './emailCodes';
-import { blankProfile, unlessMissing } from './profile';
+import { blankProfile, erasureJobId, unlessMissing } from './profile';
 import { isCurrentSession } from '../calls/access';
 import type { Handler, Visit } from '../calls/handler';
 import { having } from '../store/queries';
@@ -18,10 +18,13 @@ export const verifyEmailCode: Handler<'verifyEmailCode', Visit> = async (visit, 
     (await unlessMissing(auth.getUserByEmail(email))) ??
     (await auth.createUser({ email, emailVerified: true }));
   const { uid } = account;
+  // Signing can fail, so it comes before anything is taken away.
+  const customToken = await auth.createCustomToken(uid);
   const [profile] = await store.get(['users', uid]);
   const isFromInside = token?.uid === uid && (!profile || isCurrentSession(token, profile));
   // Anyone could have registered this address with a password before its owner came.
-  const isReclaimed = !account.emailVerified && !isFromInside;
+  const isConfirmed = account.emailVerified && profile?.emailConfirmed !== false;
+  const isReclaimed = !isConfirmed && !isFromInside;
   const endsSessions = isReclaimed || newPassword !== null;
 
   if (endsSessions) {
@@ -30,6 +33,8 @@ export const verifyEmailCode: Handler<'verifyEmailCode', Visit> = async (visit, 
     await auth.revokeRefreshTokens(uid);
   }
   await transact(visit, async (attempt) => {
+    const [erasure] = await attempt.lock(['jobs', erasureJobId(uid)]);
+    if (erasure) return;
     const [stored] = await attempt.watch(['users', uid]);
     const user = stored ?? blankProfile(account, attempt.now);
     // Firebase stamps tokens with the real clock.
@@ -41,7 +46,7 @@ export const verifyEmailCode: Handler<'verifyEmailCode', Visit> = async (visit, 
   if (!account.emailVerified) await auth.updateUser(uid, { emailVerified: true });
 
   return {
-    token: await auth.createCustomToken(uid),
+    token: customToken,
     passwordRemoved: isReclaimed && newPassword === null,
   };
 };

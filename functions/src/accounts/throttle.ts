@@ -30,6 +30,14 @@ export async function allow(work: Work, attempt: Attempt, allowance: Allowance, 
   return (uses = 1) => attempt.put('rateLimits', { ...tally, count: tally.count + uses });
 }
 
+export async function refund(work: Work, attempt: Attempt, allowance: Allowance, subject: string) {
+  const [tally] = await attempt.watch([
+    'rateLimits',
+    keyedDigest(work.hashKey, allowance, subject),
+  ]);
+  if (tally) attempt.put('rateLimits', { ...tally, count: tally.count - 1 });
+}
+
 /** Runs a look-up by a secret code, counting the tries that find nothing. */
 export const guess = <T>(
   work: Work,

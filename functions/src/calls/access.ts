@@ -15,24 +15,37 @@ export const isCurrentSession = (token: Token, { sessionCutoff }: User): boolean
 export const isAdmin = (membership: Membership | null): boolean =>
   membership?.status === 'approved' && membership.role === 'admin';
 
+const ownMembership = (call: Call, condoId: string) =>
+  ['memberships', memberKey(condoId, call.caller.id)] as const;
+
+const asMember = (membership: Membership | null): Membership =>
+  membership?.status === 'approved' ? membership : refuse({ reason: 'not_member' });
+
+function refuseUnlessAdmin(membership: Membership | null): void {
+  if (!isAdmin(asMember(membership))) refuse({ reason: 'not_admin' });
+}
+
 export async function requireMember(call: Call, condoId: string): Promise<Membership> {
-  const [membership] = await call.store.get(['memberships', memberKey(condoId, call.caller.id)]);
-  return membership?.status === 'approved' ? membership : refuse({ reason: 'not_member' });
+  const [membership] = await call.store.get(ownMembership(call, condoId));
+  return asMember(membership);
 }
 
 export async function requireAdmin(call: Call, condoId: string): Promise<void> {
-  if (!isAdmin(await requireMember(call, condoId))) refuse({ reason: 'not_admin' });
+  refuseUnlessAdmin(await requireMember(call, condoId));
 }
 
-/** A transaction that only an administrator may run, and that cannot outlive the condominium. */
-export async function administer<T>(
+/** A transaction that commits only while the condominium exists and the caller administers it. */
+export function administer<T>(
   call: Call,
   condoId: string,
   decide: (attempt: Attempt, condo: Condominium) => Promise<T>,
 ): Promise<T> {
-  await requireAdmin(call, condoId);
   return transact(call, async (attempt) => {
-    const [condo] = await attempt.lock(['condominiums', condoId]);
+    const [condo, own] = await attempt.lock(
+      ['condominiums', condoId],
+      ownMembership(call, condoId),
+    );
+    refuseUnlessAdmin(own);
     return decide(attempt, condo ?? refuse({ reason: 'not_found' }));
   });
 }

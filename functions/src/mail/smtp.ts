@@ -8,17 +8,16 @@ import type { MailSender } from '../server';
 const PATIENCE = 5 * SECOND;
 
 /** `url` is as in `smtps://user:password@host:465`. */
-export function smtpSender(url: string, from: string): MailSender {
-  const transport = createTransport({
-    url,
-    connectionTimeout: PATIENCE,
-    greetingTimeout: PATIENCE,
-    socketTimeout: PATIENCE,
-  });
-  return {
-    async send({ to, ...message }) {
-      // As an object, so that the address is never parsed as a list.
-      await transport.sendMail({ from, to: { name: '', address: to }, ...message });
-    },
-  };
-}
+export const smtpSender = (url: string, from: string): MailSender => ({
+  async send({ to, ...message }) {
+    // Made for each message, so that a malformed URL fails the mail and nothing else.
+    const transport = createTransport({
+      url,
+      connectionTimeout: PATIENCE,
+      greetingTimeout: PATIENCE,
+      socketTimeout: PATIENCE,
+    });
+    // As an object, so that the address is never parsed as a list.
+    await transport.sendMail({ from, to: { name: '', address: to }, ...message });
+  },
+});

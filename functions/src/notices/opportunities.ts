@@ -43,7 +43,7 @@ export async function announceTime(work: Work, job: Job<'announce_time'>): Promi
   const draftFor = ({ userId }: Membership): Draft => ({
     userId,
     refId: chargerId,
-    occasion: job.id,
+    occasion: job.start,
     topic: 'opportunity',
     params: { charger: charger.label, ...time },
   });

@@ -69,7 +69,10 @@ export const checkOut: Handler<'checkOut'> = (call, { reservationId, kWh }) =>
     const completed = isLive(reservation)
       ? checkedOut(reservation, attempt.now, 'member')
       : reservation;
-    record(await openLedger(attempt, reservation), { ...completed, kWh: kWh ?? reservation.kWh });
+    const ledger = await openLedger(attempt, reservation);
+    // Someone who has left may still check out, but no longer change what a bill rests on.
+    if (!isLive(reservation) && reservation.kWh !== kWh) enforceRules(ledger, 'amend');
+    record(ledger, { ...completed, kWh: kWh ?? reservation.kWh });
   });
 
 /** The scan that confirms the move also checks the member in, if check-in is open. */

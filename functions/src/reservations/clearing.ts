@@ -9,6 +9,7 @@ import { overlaps } from '@domain/time/intervals';
 
 import { cancel } from './cancel';
 import { openLedger, type Ledger } from './ledger';
+import { deliver } from '../notices/deliver';
 import { dropEntry } from '../queue/entries';
 import type { Job } from '../store/documents';
 import { bookedOnCharger } from '../store/queries';
@@ -32,6 +33,8 @@ export async function clearChargers(work: Work, job: Job<'clear_chargers'>): Pro
   const clear = async (chargerId: string) => {
     const booked = await work.store.find(bookedOnCharger(chargerId));
     for (const { id } of stillLive(booked, job.createdAt)) await amend(work, id, cancelIfUnusable);
+    // A large station can outlast the call, and whoever resumes the job would not know of these.
+    await deliver(work, work.notices.splice(0));
   };
   await pMap(job.chargerIds, clear, { concurrency: 8 });
 }

@@ -1,10 +1,10 @@
 // The only code that changes a reservation. Its occupancy and its member's counts change with it.
 import { isDeepStrictEqual } from 'node:util';
 
+import { inService } from '@domain/booking/chargers';
 import {
   checkInDeadline,
   isLive,
-  isOverstaying,
   lapsesAt,
   nextDueAt,
   spanOf,
@@ -78,26 +78,29 @@ function recordHolds(ledger: Ledger, next: Reservation | null, changes: Partial<
   if (!isDeepStrictEqual(changed, membership)) attempt.put('memberships', changed);
 }
 
-function freedTime(stored: Reservation, next: Reservation | null, now: Instant): Interval[] {
-  if (!isLive(stored)) return [];
-  const kept = next && isLive(next) && next.chargerId === stored.chargerId ? [next] : [];
+function freedTime(stored: Reservation, kept: Interval[], now: Instant): Interval[] {
   // A driver who overstays holds the charger up to this moment.
-  const leavesLate = kept.length === 0 && isOverstaying(stored, now);
+  const leavesLate = kept.length === 0 && stored.status === 'active' && now >= stored.end;
   const held = { start: stored.start, end: leavesLate ? nextBoundary(now) : stored.end };
   return clip(subtract([held], kept), { start: floorToSlot(now), end: Infinity });
 }
 
-function markFreedTime({ attempt, stored }: Ledger, next: Reservation | null): void {
-  if (!stored) return;
-  for (const time of freedTime(stored, next, attempt.now)) {
-    leaveJob(attempt, {
-      kind: 'offer_time',
-      condoId: stored.condoId,
-      chargerId: stored.chargerId,
-      freedAt: Math.min(attempt.now, lapsesAt(stored)),
-      freedBy: digest(stored.userId),
-      ...time,
-    });
+/** The job that offers a reservation's time once it has ended. */
+export const releaseJobId = (reservationId: string): string => digest('offer_time', reservationId);
+
+function markFreedTime({ attempt, stored, charger }: Ledger, next: Reservation | null): void {
+  // A charger that someone had to move off is broken or occupied, so it is offered to nobody.
+  if (!stored || !isLive(stored) || charger.id !== stored.chargerId || !inService(charger)) return;
+  const kept = next && isLive(next) ? [next] : [];
+  const freed = {
+    condoId: stored.condoId,
+    chargerId: stored.chargerId,
+    freedAt: Math.min(attempt.now, lapsesAt(stored)),
+    freedBy: digest(stored.userId),
+  };
+  for (const time of freedTime(stored, kept, attempt.now)) {
+    const id = kept.length === 0 ? releaseJobId(stored.id) : undefined;
+    leaveJob(attempt, { kind: 'offer_time', ...freed, ...time }, id);
   }
 }
 

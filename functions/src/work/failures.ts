@@ -1,5 +1,7 @@
 import type { Log } from '../server';
-import { codeOf } from './work';
+
+export const codeOf = (error: unknown): unknown =>
+  typeof error === 'object' && error !== null && 'code' in error ? error.code : undefined;
 
 /** Logs where a failure happened, but not its message, which can quote an address. */
 export function logFailure(log: Log, event: string, details: object, error: unknown): void {

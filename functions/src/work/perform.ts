@@ -9,6 +9,7 @@ import { logFailure } from './failures';
 import type { Work } from './work';
 import { clearChargers, clearMember } from '../reservations/clearing';
 import { Overdue } from '../reservations/overdue';
+import { releaseJobId } from '../reservations/record';
 import { settle } from '../reservations/settle';
 import type { Server } from '../server';
 import type { Job, Tasks } from '../store/documents';
@@ -49,6 +50,13 @@ async function followUp(server: Server, { notices, jobs }: Work): Promise<void> 
   await delivery;
 }
 
+async function settleForQueue(server: Server, reservationId: string): Promise<void> {
+  await perform(server, (work) => settle(work, reservationId));
+  // A rival may have settled it first, and not yet have made the offer.
+  const [job] = await server.store.get(['jobs', releaseJobId(reservationId)]);
+  if (job?.kind === 'offer_time') await runJob(server, job);
+}
+
 /**
  * Runs an action, then delivers its notices and runs its jobs. An action that meets overdue
  * reservations starts again once they are settled and the queue has had their time.
@@ -60,7 +68,7 @@ export async function perform<T>(server: Server, action: (work: Work) => Promise
       return await action(work);
     } catch (error) {
       if (!(error instanceof Overdue)) throw error;
-      for (const id of error.reservationIds) await perform(server, (next) => settle(next, id));
+      for (const id of error.reservationIds) await settleForQueue(server, id);
     } finally {
       await followUp(server, work);
     }

@@ -1,5 +1,7 @@
 import pMap from 'p-map';
 
+import type { Instant } from '@domain/time/units';
+
 import { expireEntry } from '../queue/entries';
 import { settle } from '../reservations/settle';
 import type { Server } from '../server';
@@ -13,12 +15,16 @@ const LANES_AT_ONCE = 16;
 
 interface Step<C extends Timed> {
   collection: C;
-  /** Items of one lane touch the same documents, so they take turns. */
-  laneOf(item: Stored[C]): string;
+  /** Items of one lane touch the same documents, so they take turns. Null leaves an item out. */
+  laneOf(item: Stored[C]): string | null;
   run(item: Stored[C]): Promise<void>;
 }
 
-async function runStep<C extends Timed>(server: Server, step: Step<C>): Promise<number> {
+async function runStep<C extends Timed>(
+  server: Server,
+  now: Instant,
+  step: Step<C>,
+): Promise<number> {
   let done = 0;
   const runLane = async (lane: Stored[C][]) => {
     for (const item of lane) {
@@ -31,13 +37,13 @@ async function runStep<C extends Timed>(server: Server, step: Step<C>): Promise<
     }
   };
 
-  let query: Query<C> | null = { ...due(step.collection, server.now()), limit: PAGE_SIZE };
+  let query: Query<C> | null = { ...due(step.collection, now), limit: PAGE_SIZE };
   while (query) {
     const items: Stored[C][] = await server.store.find(query);
     const lanes = new Map<string, Stored[C][]>();
     for (const item of items) {
       const lane = step.laneOf(item);
-      lanes.set(lane, [...(lanes.get(lane) ?? []), item]);
+      if (lane !== null) lanes.set(lane, [...(lanes.get(lane) ?? []), item]);
     }
     await pMap(lanes.values(), runLane, { concurrency: LANES_AT_ONCE });
     const last = items[PAGE_SIZE - 1];
@@ -48,24 +54,34 @@ async function runStep<C extends Timed>(server: Server, step: Step<C>): Promise<
 
 /** Does everything that is due, and says how much that was. Safe to run late, twice or at once. */
 export async function sweep(server: Server): Promise<number> {
-  // A pending cancellation comes before the no-show that it prevents, and an entry expires only
-  // after the time freed at its deadline was offered to it.
-  const jobs = await runStep(server, {
-    collection: 'jobs',
-    laneOf: (job) => ('condoId' in job ? job.condoId : job.id),
-    run: (job) => runJob(server, job),
-  });
-  const reservations = await runStep(server, {
-    collection: 'reservations',
-    laneOf: ({ chargerId }) => chargerId,
-    run: ({ id }) => perform(server, (work) => settle(work, id)),
-  });
-  const entries = await runStep(server, {
-    collection: 'queueEntries',
-    laneOf: ({ condoId }) => condoId,
-    run: ({ id }) => perform(server, (work) => expireEntry(work, id)),
-  });
-  const done = jobs + reservations + entries;
-  if (done > 0) server.log.info('swept', { jobs, reservations, entries });
-  return done;
+  const now = server.now();
+  const runJobs = (areAnnouncements: boolean) =>
+    runStep(server, now, {
+      collection: 'jobs',
+      laneOf(job) {
+        if ((job.kind === 'announce_time') !== areAnnouncements) return null;
+        return 'condoId' in job ? job.condoId : job.id;
+      },
+      run: (job) => runJob(server, job),
+    });
+
+  // In this order, a pending cancellation prevents a no-show, an entry is offered the time freed at
+  // its deadline before it expires, and no deadline waits for an announcement.
+  const done = {
+    jobs: await runJobs(false),
+    reservations: await runStep(server, now, {
+      collection: 'reservations',
+      laneOf: ({ chargerId }) => chargerId,
+      run: ({ id }) => perform(server, (work) => settle(work, id)),
+    }),
+    entries: await runStep(server, now, {
+      collection: 'queueEntries',
+      laneOf: ({ condoId }) => condoId,
+      run: ({ id }) => perform(server, (work) => expireEntry(work, id)),
+    }),
+    announcements: await runJobs(true),
+  };
+  const total = Object.values(done).reduce((sum, count) => sum + count);
+  if (total > 0) server.log.info('swept', done);
+  return total;
 }

@@ -5,6 +5,7 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 
 import type { Notice } from '@domain/notices/topics';
 
+import { codeOf, logFailure } from './failures';
 import { refuse } from '../refuse';
 import type { Server } from '../server';
 import { Attempt } from '../store/attempt';
@@ -17,15 +18,18 @@ export interface Work extends Server {
 }
 
 const MAX_RETRIES = 10;
-const LOST_RACE: unknown[] = [
+const WORTH_RETRYING: unknown[] = [
+  // A rival deleted, created, changed or locked a document.
   GrpcStatus.NOT_FOUND,
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.ABORTED,
+  // Passing trouble, which the SDK would retry if it ran the attempts.
+  GrpcStatus.UNAVAILABLE,
+  GrpcStatus.DEADLINE_EXCEEDED,
+  GrpcStatus.RESOURCE_EXHAUSTED,
+  GrpcStatus.INTERNAL,
 ];
-
-export const codeOf = (error: unknown): unknown =>
-  typeof error === 'object' && error !== null && 'code' in error ? error.code : undefined;
 
 /** Commits what `decide` writes, deciding again on fresh data each time a rival got there first. */
 export async function transact<T>(work: Work, decide: (attempt: Attempt) => Promise<T>) {
@@ -44,7 +48,8 @@ export async function transact<T>(work: Work, decide: (attempt: Attempt) => Prom
       work.jobs.push(...attempt.written('jobs'));
       return result;
     } catch (error) {
-      if (!LOST_RACE.includes(codeOf(error))) throw error;
+      if (!WORTH_RETRYING.includes(codeOf(error))) throw error;
+      if (retry === MAX_RETRIES) logFailure(work.log, 'retries_exhausted', {}, error);
       await pause(Math.random() * Math.min(1000, 40 * 2 ** retry));
     }
   }

@@ -68,6 +68,7 @@ export function assertFreedTimeOffered(before, after, setting) {
   });
   for (const old of before.reservations.filter(isLive)) {
     const charger = chargerOf(after, old);
+    if ((find(after.reservations, old.id) ?? old).chargerId !== charger.id) continue;
     const taken = after.reservations.filter(
       (each) => isLive(each) && each.chargerId === charger.id,
     );

@@ -1,10 +1,10 @@
 // `npm run simulate -- --moves 20000 --seed 1` plays one new building for each 1,000 moves.
 import { parseArgs } from 'node:util';
 
+import { simulate } from './simulate';
 import { startBackend } from '../../../dev/stack/backend';
 import { Obstacle, command } from '../../../dev/stack/command';
 import { moveToFreePorts } from '../../../dev/stack/ports';
-import { simulate } from './simulate';
 
 const MOVES_PER_BUILDING = 1000;
 

@@ -4,14 +4,14 @@ import { randomUUID } from 'node:crypto';
 import { RULE_PRESETS } from '@domain/rules';
 import { MINUTE, SECOND } from '@domain/time/units';
 
+import { drawMove } from './moves';
+import { assertFreedTimeOffered, assertLimitsHeld, assertSettled } from './oracle';
 import { Condo } from '../../../dev/sandbox/Condo';
 import { dice } from '../../../dev/sandbox/habits';
 import { Sandbox } from '../../../dev/sandbox/Sandbox';
 import { sweep } from '../../../functions/src/work/sweep';
 import { Crash, dyingAfter } from '../support/faults';
 import { assertConsistent, dump } from '../support/invariants';
-import { drawMove } from './moves';
-import { assertFreedTimeOffered, assertLimitsHeld, assertSettled } from './oracle';
 
 const timeZone = 'Europe/Oslo';
 /** The clocks go back on the night after. */

@@ -1,5 +1,5 @@
-import { Condo } from '../../../dev/sandbox/Condo';
 import type { World } from './scenario';
+import { Condo } from '../../../dev/sandbox/Condo';
 
 /** Everyone whose access differs. Ana owns what is asked about. */
 export async function castOf({ sandbox, condo, helena, ana, bruno, about }: World) {

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { memberKey } from '@domain/model/collections';
 
+import { assertConsistent, dump } from './invariants';
 import { book } from '../../../dev/sandbox/Condo';
 import { Sandbox } from '../../../dev/sandbox/Sandbox';
 import { having } from '../../../functions/src/store/queries';
 import { smallBuilding } from '../../support/building';
 import { at } from '../../support/time';
-import { assertConsistent, dump } from './invariants';
 
 async function furnish(sandbox: Sandbox) {
   const { store } = sandbox.server;

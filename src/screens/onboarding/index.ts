@@ -1,4 +1,0 @@
-export { JoinScreen } from './JoinScreen';
-export { PickerScreen } from './PickerScreen';
-export { RegisterCondominiumScreen } from './RegisterCondominiumScreen';
-export { WaitingScreen } from './WaitingScreen';
