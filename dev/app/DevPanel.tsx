@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
+import { SheetHost } from '@/components/sheet/SheetHost';
 import { Switcher } from '@/components/Switcher';
 import { Touchable } from '@/components/Touchable';
 import { corner, themed } from '@/theme';
@@ -28,7 +29,7 @@ export function DevPanel(emulators: Emulators) {
   if (isUnwanted) return null;
   const Page = PAGES[page];
   return (
-    <>
+    <SheetHost>
       <Touchable label="Dev panel" hitSlop={12} onPress={() => setOpen(true)} style={styles.tab}>
         <Icon name="construct" size={10} colour="warning" />
       </Touchable>
@@ -38,7 +39,7 @@ export function DevPanel(emulators: Emulators) {
           <Page {...emulators} onDone={() => setOpen(false)} />
         </Sheet>
       )}
-    </>
+    </SheetHost>
   );
 }
 

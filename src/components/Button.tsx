@@ -4,6 +4,7 @@ import { useOffline } from '@/stores/connection';
 import { corner, size, space, themed, usePalette, type ColourName } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
+import { useSheetHold } from './sheet/hold';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
@@ -37,6 +38,7 @@ export function Button(props: ButtonProps) {
   const styles = useStyles();
   const palette = usePalette();
   const isOffline = useOffline();
+  useSheetHold(pending);
   const isDisabled = Boolean(props.disabled || (needsConnection && isOffline));
   const isLink = look === 'link' || look === 'dangerLink';
   const ink = isDisabled ? 'quiet' : INK[look];

@@ -44,6 +44,7 @@ export function ConfirmSheet(props: PropsWithChildren<ConfirmSheetProps>) {
           <Button
             look="secondary"
             label={props.keepLabel ?? t('common.cancel')}
+            disabled={action?.pending}
             onPress={onClose}
           />
         </>

@@ -2,6 +2,14 @@ import { createElement, use, type ComponentType, type FunctionComponent } from '
 
 type PropsOf<Component> = Component extends ComponentType<infer Props> ? Props : never;
 
+const failedLoads = new Set<() => void>();
+
+/** Lets the modules that could not be fetched be asked for again. */
+export function forgetFailedLoads(): void {
+  for (const forget of failedLoads) forget();
+  failedLoads.clear();
+}
+
 /**
  * A module that stays out of the first bundle. Unlike with `React.lazy`, its components do not
  * suspend once it has been preloaded.
@@ -9,11 +17,17 @@ type PropsOf<Component> = Component extends ComponentType<infer Props> ? Props :
 export function lazyModule<Module>(load: () => Promise<Module>) {
   let loaded: Module | undefined;
   let loading: Promise<Module> | undefined;
-  const start = () => (loading ??= load().then((module) => (loaded = module)));
+  const start = () =>
+    (loading ??= load().then(
+      (module) => (loaded = module),
+      (error: unknown) => {
+        failedLoads.add(() => (loading = undefined));
+        throw error;
+      },
+    ));
 
   return {
-    /** A failure is forgotten, so that the screen that needs the module asks for it again. */
-    preload: () => void start().catch(() => (loading = undefined)),
+    preload: () => void start().catch(forgetFailedLoads),
 
     component<Name extends keyof Module>(name: Name): FunctionComponent<PropsOf<Module[Name]>> {
       return function Lazy(props) {

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
-import { watchNetwork } from '@/services/device';
+import { onBackground, onForeground, watchNetwork } from '@/services/device';
 import { forgetEverything, pruneSaved } from '@/services/savedData';
 import { serverNow, setServerNow } from '@/stores/clock';
 import { useConnection, useOffline } from '@/stores/connection';
@@ -27,23 +26,26 @@ function useSignInState(): void {
   }, [crashes, userId]);
 }
 
+function fallAsleep(): void {
+  useConnection.setState(({ asleepSince }) => ({ asleepSince: asleepSince ?? serverNow() }));
+}
+
+function wakeAt({ now }: { now: number }): void {
+  setServerNow(now);
+  useConnection.setState({ asleepSince: null });
+}
+
 function useServerClock(): void {
   const { call } = useServices();
   const isOffline = useOffline();
   useEffect(() => {
     if (isOffline) return;
     // Without an answer, the last known difference stands.
-    const sync = () =>
-      call('serverTime', {}).then(
-        ({ now }) => setServerNow(now),
-        () => undefined,
-      );
-    void sync();
-    const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void sync();
-    });
-    return () => foreground.remove();
+    const sync = () => void call('serverTime', {}).then(wakeAt, () => undefined);
+    sync();
+    return onForeground(sync);
   }, [call, isOffline]);
+  useEffect(() => onBackground(fallAsleep), []);
 }
 
 /** Keeps the stores in step with Firebase Auth, the network and the server's clock. */

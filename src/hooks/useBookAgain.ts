@@ -3,9 +3,9 @@ import type { Reservation } from '@domain/model/reservations';
 import { minutesOf } from '@domain/time/intervals';
 
 import { openReserve } from '@/stores/reserveSheet';
+import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
 import { useStanding } from './useBuilding';
-import { useSteadyCallback } from './useSteadyCallback';
 
 /** Opens Reserve on a past reservation's charger, length and time of day. */
 export function useBookAgain(): (reservation: Reservation) => void {

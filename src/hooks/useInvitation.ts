@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { inviteCodeIn } from '@domain/access';
 
-import { useSteadyCallback } from './useSteadyCallback';
+import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
 function forgetLink(): void {
   if (Platform.OS === 'web') window.history.replaceState(null, '', '/');

@@ -2,9 +2,10 @@ import { useEffect, useState } from 'react';
 
 import type { Membership } from '@domain/model/people';
 
+import { useSteadyCallback } from '@/utils/useSteadyCallback';
+
 import { useMemberships } from './useAccount';
 import type { Live } from './useLive';
-import { useSteadyCallback } from './useSteadyCallback';
 
 /** The person's own, in any status. It is null where they have none. */
 export function useMembership(condoId: string | null): Live<Membership | null> {

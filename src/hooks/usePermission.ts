@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
+import { onForeground } from '@/services/device';
 import type { Permission } from '@/services/permission';
 
 import { useAction } from './useAction';
@@ -30,10 +31,7 @@ function refreshPermission(): void {
 export function usePermissionUpkeep(): void {
   useEffect(() => {
     refreshPermission();
-    const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active') refreshPermission();
-    });
-    return () => foreground.remove();
+    return onForeground(refreshPermission);
   }, []);
 
   const ask = useAskPermission();

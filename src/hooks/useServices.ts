@@ -3,6 +3,7 @@ import { createContext, use, useMemo } from 'react';
 import { Feeds } from '@/services/feeds';
 import type { Services } from '@/services/types';
 import { serverNow } from '@/stores/clock';
+import { useConnection } from '@/stores/connection';
 
 export const ServicesContext = createContext<Services | null>(null);
 export const FeedsContext = createContext<Feeds | null>(null);
@@ -13,11 +14,13 @@ export function useServices(): Services {
   return services;
 }
 
+const lastAwakeAt = () => useConnection.getState().asleepSince ?? serverNow();
+
 /** A new set for each person, so that nothing of one is ever shown to the next. */
 export function useFeedsOf(userId: string | null): Feeds | null {
   const { database } = useServices();
   return useMemo(
-    () => (userId ? new Feeds({ database, userId, now: serverNow }) : null),
+    () => (userId ? new Feeds({ database, userId, now: serverNow, lastAwakeAt }) : null),
     [database, userId],
   );
 }

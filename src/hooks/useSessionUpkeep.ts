@@ -1,23 +1,19 @@
 import { useEffect, useRef } from 'react';
 
 import { forgetCondominium } from '@/services/savedData';
-import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 
 import { useMemberships, useProfile } from './useAccount';
+import { useReachability } from './useReachability';
 import { useServices, useUserId } from './useServices';
 
-/** The profile is always listened to, so it tells whether the server is there and still wants us. */
-function useProfileSignals(): void {
+/** The rules deny the profile once a session has been cut off. */
+function useCutOff(): void {
   const { auth } = useServices();
-  const { status } = useProfile();
-
+  const isCutOff = useProfile().status === 'denied';
   useEffect(() => {
-    if (status === 'denied') void auth.signOut();
-    if (status !== 'unreachable') return;
-    useConnection.setState({ reachesServer: false });
-    return () => useConnection.setState({ reachesServer: true });
-  }, [auth, status]);
+    if (isCutOff) void auth.signOut();
+  }, [auth, isCutOff]);
 }
 
 /** A removed member's other listeners stay silent, so the memberships themselves are watched. */
@@ -41,6 +37,7 @@ function useDepartures(): void {
 
 /** What has to be looked after while someone is signed in. */
 export function useSessionUpkeep(): void {
-  useProfileSignals();
+  useReachability();
+  useCutOff();
   useDepartures();
 }

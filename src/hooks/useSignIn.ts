@@ -5,10 +5,10 @@ import { createStore } from 'zustand';
 import * as field from '@domain/contract/fields';
 
 import { useWords } from '@/i18n/Words';
+import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
 import { useAction } from './useAction';
 import { useServices } from './useServices';
-import { useSteadyCallback } from './useSteadyCallback';
 
 export const credentials = v.object({
   email: field.email,

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Suspense, type PropsWithChildren } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { InFrontContext } from '@/components/Sheet';
+import { SheetHost } from '@/components/sheet/SheetHost';
 import { Launch } from '@/screens/shared/Launch';
 
 /** Waits for a screen's code, and keeps a covered screen out of a browser's tab order. */
@@ -11,9 +11,9 @@ export function ScreenFrame({ children }: PropsWithChildren) {
   const isHidden = !isFocused && Platform.OS === 'web';
   return (
     <View style={isHidden ? styles.hidden : styles.shown}>
-      <InFrontContext value={isFocused}>
+      <SheetHost isInFront={isFocused}>
         <Suspense fallback={<Launch />}>{children}</Suspense>
-      </InFrontContext>
+      </SheetHost>
     </View>
   );
 }

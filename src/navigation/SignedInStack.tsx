@@ -57,9 +57,9 @@ export function SignedInStack() {
             <Stack.Group
               navigationKey={condoId}
               screenLayout={({ children }) => (
-                <ScreenFrame>
-                  <BuildingGate>{children}</BuildingGate>
-                </ScreenFrame>
+                <BuildingGate>
+                  <ScreenFrame>{children}</ScreenFrame>
+                </BuildingGate>
               )}
             >
               {routesFor({ Home: HomeTabs, ...MEMBER_SCREENS })}

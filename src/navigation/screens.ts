@@ -1,70 +1,64 @@
 // Only Availability is in the first bundle. The rest loads once that is on screen.
 import { calendar } from '@/components/DaySheet';
 import { lazyModule } from '@/components/lazy';
-import { sheetGestures } from '@/components/Sheet';
+import { sheetGestures } from '@/components/sheet/SheetPanel';
 import { AvailabilityScreen } from '@/screens/member/availability/AvailabilityScreen';
 
-const auth = lazyModule(() => import('@/screens/auth'));
-const onboarding = lazyModule(() => import('@/screens/onboarding'));
-const account = lazyModule(() => import('@/screens/account'));
-const member = lazyModule(() => import('@/screens/member'));
-const admin = lazyModule(() => import('@/screens/admin'));
+const later = lazyModule(() => import('@/screens/later'));
 
 /** A browser that goes offline cannot fetch them later. */
 export function preloadScreens(): void {
-  for (const part of [sheetGestures, member, account, onboarding, auth, admin, calendar]) {
-    part.preload();
-  }
+  for (const part of [sheetGestures, later, calendar]) part.preload();
 }
 
 export const SIGNED_OUT_SCREENS = {
-  Welcome: auth.component('WelcomeScreen'),
-  SignIn: auth.component('SignInScreen'),
-  SignUp: auth.component('SignUpScreen'),
-  EmailCode: auth.component('EmailCodeScreen'),
+  Welcome: later.component('WelcomeScreen'),
+  SignIn: later.component('SignInScreen'),
+  SignUp: later.component('SignUpScreen'),
+  EmailCode: later.component('EmailCodeScreen'),
 };
 
-export const NAMELESS_SCREENS = { AskName: auth.component('AskNameScreen') };
+export const NAMELESS_SCREENS = { AskName: later.component('AskNameScreen') };
 
 export const ACCOUNT_SCREENS = {
-  Picker: onboarding.component('PickerScreen'),
-  Join: onboarding.component('JoinScreen'),
-  Waiting: onboarding.component('WaitingScreen'),
-  Register: onboarding.component('RegisterCondominiumScreen'),
-  ConfirmEmail: auth.component('ConfirmEmailScreen'),
-  Account: account.component('AccountScreen'),
-  Inbox: account.component('InboxScreen'),
+  Picker: later.component('PickerScreen'),
+  Join: later.component('JoinScreen'),
+  Waiting: later.component('WaitingScreen'),
+  Register: later.component('RegisterCondominiumScreen'),
+  ConfirmEmail: later.component('ConfirmEmailScreen'),
+  Account: later.component('AccountScreen'),
+  Inbox: later.component('InboxScreen'),
 };
 
 export const MEMBER_SCREENS = {
-  Reservation: member.component('ReservationScreen'),
-  Scanner: member.component('ScannerScreen'),
-  Smart: member.component('SmartScreen'),
-  Queue: member.component('QueueScreen'),
-  HouseRules: member.component('HouseRulesScreen'),
+  Reservation: later.component('ReservationScreen'),
+  Scanner: later.component('ScannerScreen'),
+  Smart: later.component('SmartScreen'),
+  Queue: later.component('QueueScreen'),
+  HouseRules: later.component('HouseRulesScreen'),
 };
 
 export const ADMIN_SCREENS = {
-  Member: admin.component('MemberScreen'),
-  Charger: admin.component('ChargerScreen'),
-  Rules: admin.component('RulesScreen'),
-  CondominiumDetails: admin.component('CondominiumDetailsScreen'),
-  Problems: admin.component('ProblemsScreen'),
-  Activity: admin.component('ActivityScreen'),
-  UsageReport: admin.component('UsageReportScreen'),
+  Member: later.component('MemberScreen'),
+  Charger: later.component('ChargerScreen'),
+  Rules: later.component('RulesScreen'),
+  CondominiumDetails: later.component('CondominiumDetailsScreen'),
+  Problems: later.component('ProblemsScreen'),
+  Activity: later.component('ActivityScreen'),
+  UsageReport: later.component('UsageReportScreen'),
 };
 
 export const MEMBER_TABS = {
   Availability: AvailabilityScreen,
-  Reservations: member.component('MyReservationsScreen'),
-  History: member.component('HistoryScreen'),
-  Profile: account.component('ProfileTab'),
+  Reservations: later.component('MyReservationsScreen'),
+  History: later.component('HistoryScreen'),
+  Profile: later.component('ProfileTab'),
 };
 
 export const ADMIN_TABS = {
-  Overview: admin.component('OverviewScreen'),
-  Schedule: admin.component('ScheduleScreen'),
-  Chargers: admin.component('ChargersScreen'),
-  Members: admin.component('MembersScreen'),
-  Settings: admin.component('SettingsScreen'),
+  Overview: later.component('OverviewScreen'),
+  Schedule: later.component('ScheduleScreen'),
+  Chargers: later.component('ChargersScreen'),
+  Members: later.component('MembersScreen'),
+  Settings: later.component('SettingsScreen'),
 };

@@ -3,10 +3,10 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { TOPICS, type Notice } from '@domain/notices/topics';
 
 import { useMemberships } from '@/hooks/useAccount';
-import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { useWords } from '@/i18n/Words';
 import { useSession, type Mode } from '@/stores/session';
 import { showToast } from '@/stores/toast';
+import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
 import { enterCondominium } from './enter';
 import type { Destination } from './routes';

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { getRandomValues } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { customRandom, urlAlphabet } from 'nanoid';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import type { Stop } from './types';
 
@@ -18,6 +19,22 @@ export function confirmByTouch(): void {
 // NetInfo's own probe would call a Google host. Firestore already tells us what can be reached.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
+function onAppState(wanted: AppStateStatus, listener: () => void): Stop {
+  const subscription = AppState.addEventListener(
+    'change',
+    (state) => state === wanted && listener(),
+  );
+  return () => subscription.remove();
+}
+
+export const onForeground = (listener: () => void): Stop => onAppState('active', listener);
+export const onBackground = (listener: () => void): Stop => onAppState('background', listener);
+
 export function watchNetwork(listener: (hasNetwork: boolean) => void): Stop {
-  return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+  const stops = [
+    NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    // iOS tells a suspended app of no change.
+    onForeground(() => void NetInfo.refresh()),
+  ];
+  return () => stops.forEach((stop) => stop());
 }

@@ -18,6 +18,8 @@ export interface FeedOwner {
   database: Database;
   userId: string;
   now(): Instant;
+  /** Up to when a listener that had not complained can be trusted. */
+  lastAwakeAt(): Instant;
 }
 
 /** Unchanged documents stay the same objects, so that only what changed is drawn again. */
@@ -90,7 +92,8 @@ export class Feed<C extends Collection> {
   }
 
   private confirm(documents: Documents[C][], status: 'live' | 'unreachable'): void {
-    const saved = { documents, syncedAt: this.owner.now() };
+    const syncedAt = status === 'live' ? this.owner.now() : this.owner.lastAwakeAt();
+    const saved = { documents, syncedAt };
     if (this.source.saveAs) void save(this.owner.userId, this.source.saveAs, saved);
     this.update({ ...saved, status });
   }

@@ -33,6 +33,8 @@ export interface Observer<T> {
 
 export interface Database {
   watch<C extends Collection>(source: Source<C>, observer: Observer<Documents[C]>): Stop;
+  /** Tries the server again now. */
+  reconnect(): Promise<void>;
   updateProfile(userId: string, changes: ProfileChanges): Promise<void>;
   markRead(noticeIds: readonly string[]): Promise<void>;
 }

@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 import { useProfile } from '@/hooks/useAccount';
 import { useCallable } from '@/hooks/useAction';
 import { useCodeSending } from '@/hooks/useEmailCode';
-import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
 import { showToast } from '@/stores/toast';
+import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
 import { CodeStep } from './CodeStep';
 

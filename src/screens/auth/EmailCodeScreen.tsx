@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import * as v from 'valibot';
@@ -39,6 +40,9 @@ export function EmailCodeScreen({ route }: ScreenProps<'EmailCode'>) {
       return outcome;
     },
   });
+
+  // The system's Back steps back to the form too.
+  usePreventRemove(asked !== null && !heldToken, () => setAsked(null));
 
   if (heldToken) return <PasswordRemoved token={heldToken} />;
 

@@ -8,11 +8,11 @@ import { Callout } from '@/components/Callout';
 import { EmptyView } from '@/components/EmptyView';
 import { NotLoaded } from '@/components/Loaded';
 import { useMembership } from '@/hooks/useMembership';
-import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/screens/shared/Screen';
 import { showToast } from '@/stores/toast';
+import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
 import { openMembership } from './openMembership';
 import { RequestSteps } from './RequestSteps';

@@ -1,6 +1,8 @@
 import {
   collection,
+  disableNetwork,
   doc,
+  enableNetwork,
   limit,
   onSnapshot,
   orderBy,
@@ -60,13 +62,15 @@ async function writeNow(db: Firestore, write: (transaction: Transaction) => void
   try {
     await runTransaction(db, async (transaction) => write(transaction), { maxAttempts: 1 });
   } catch (error) {
-    const isUnreachable = (error as FirestoreError).code === 'unavailable';
-    throw isUnreachable ? new Failed({ reason: 'offline' }) : error;
+    const { code } = error as FirestoreError;
+    if (code === 'unavailable') throw new Failed({ reason: 'offline' });
+    throw code === 'deadline-exceeded' ? new Failed({ reason: 'no_reply' }) : error;
   }
 }
 
 export const firebaseDatabase = (db: Firestore): Database => ({
   watch: (source, observer) => watch(db, source, observer),
+  reconnect: () => disableNetwork(db).then(() => enableNetwork(db)),
   updateProfile: (userId, changes) =>
     writeNow(db, (transaction) => transaction.update(doc(db, 'users', userId), changes)),
   markRead: (noticeIds) =>

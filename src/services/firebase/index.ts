@@ -23,6 +23,6 @@ export function openFirebase(options: FirebaseOptions, region: string) {
 
 export const firebaseServices = (firebase: ReturnType<typeof openFirebase>): Services => ({
   auth: firebaseAuthentication(firebase.auth),
-  call: firebaseCaller(firebase.functions),
+  call: firebaseCaller(firebase.functions, firebase.auth),
   database: firebaseDatabase(firebase.firestore),
 });

@@ -10,6 +10,7 @@ const OPERATORS = {
 /** Answers the app's queries from lists, so that screens render under the native presets. */
 export class MemoryDatabase {
   readonly watchers = new Set<{ source; observer }>();
+  reconnect = jest.fn(async () => {});
   updateProfile = jest.fn(async (id, changes) => this.change('users', id, changes));
   markRead = jest.fn(async (ids) => {
     for (const id of ids) this.change('notifications', id, { readAt: Date.now() });

@@ -76,16 +76,23 @@ export function ChargersScreen() {
   );
 
   return (
-    <TabScreen title={t('chargers.title')} holdsList={Boolean(list)} syncedAt={today.syncedAt}>
-      {stations.length === 0 ? (
-        <EmptyView drawing="charger" title={t('chargers.none')} text={t('chargers.noneHint')}>
-          <Button icon="add" label={t('chargers.addFirst')} needsConnection onPress={addChargers} />
-        </EmptyView>
-      ) : (
-        list || <NotLoaded resource={today} />
-      )}
+    <>
+      <TabScreen title={t('chargers.title')} holdsList={Boolean(list)} syncedAt={today.syncedAt}>
+        {stations.length === 0 ? (
+          <EmptyView drawing="charger" title={t('chargers.none')} text={t('chargers.noneHint')}>
+            <Button
+              icon="add"
+              label={t('chargers.addFirst')}
+              needsConnection
+              onPress={addChargers}
+            />
+          </EmptyView>
+        ) : (
+          list || <NotLoaded resource={today} />
+        )}
+      </TabScreen>
       {task?.kind === 'chargers' && <AddChargersSheet stationId={task.stationId} onClose={close} />}
       {task?.kind === 'station' && <StationSheet station={task.station} onClose={close} />}
-    </TabScreen>
+    </>
   );
 }

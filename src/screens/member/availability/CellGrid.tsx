@@ -7,11 +7,11 @@ import type { Run } from '@domain/booking/grid';
 import type { SitedCharger } from '@domain/model/building';
 import { cellsOf, clip, type Interval } from '@domain/time/intervals';
 
-import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { useWords } from '@/i18n/Words';
 import { useOffline } from '@/stores/connection';
 import { openReserve } from '@/stores/reserveSheet';
 import { showToast } from '@/stores/toast';
+import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
 import { CellTile, type TileLook } from './CellTile';
 

@@ -17,12 +17,12 @@ import { Strip } from '@/components/Strip';
 import { Switcher } from '@/components/Switcher';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
-import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { useWords } from '@/i18n/Words';
 import { CHARGER_TONES } from '@/screens/shared/statusTones';
 import { useOffline } from '@/stores/connection';
 import { openReserve } from '@/stores/reserveSheet';
 import { space } from '@/theme';
+import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
 import { CellGrid } from './CellGrid';
 import { ChargerHeading } from './ChargerHeading';

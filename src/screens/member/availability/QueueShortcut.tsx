@@ -17,13 +17,15 @@ export function QueueShortcut() {
   const { chargers, membership } = useBuilding();
   const setting = useSetting();
   const isOffline = useOffline();
+  const hasOffer = membership.holds.some(({ offerExpiresAt }) => offerExpiresAt !== null);
   const first = useOccupancy(today).data;
   const last = useOccupancy(dayOf(comingHour(setting).end, setting.timeZone)).data;
 
   const isQueued = membership.queueEntryId !== null;
   const isFull =
     first && last && !isAnyFreeSoon(setting, chargers, spansByCharger([...first, ...last]));
-  if (!isQueued && !isFull) return null;
+  // An offer has a card of its own.
+  if (hasOffer || (!isQueued && !isFull)) return null;
   const topic = isQueued ? 'inQueue' : 'joinQueue';
   return (
     <Shortcut

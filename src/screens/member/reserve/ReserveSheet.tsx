@@ -8,10 +8,10 @@ import { Button } from '@/components/Button';
 import { FailureNote } from '@/components/FailureNote';
 import { Row } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
+import { SheetHost } from '@/components/sheet/SheetHost';
 import { Txt } from '@/components/Txt';
 import { useBooking } from '@/hooks/useBooking';
 import { useBuilding } from '@/hooks/useBuilding';
-import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { useWords } from '@/i18n/Words';
 import { DurationInput, TimeInput } from '@/screens/shared/SlotInputs';
 import { SlotStrip } from '@/screens/shared/SlotStrip';
@@ -19,6 +19,7 @@ import { ZoneNote } from '@/screens/shared/StandingNotes';
 import { useOffline } from '@/stores/connection';
 import { closeReserve, useReserveSheet, type ReserveRequest } from '@/stores/reserveSheet';
 import { showToast } from '@/stores/toast';
+import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
 import { BreachNote } from './BreachNote';
 import { ChargerChoice } from './ChargerChoice';
@@ -105,7 +106,10 @@ function ReserveSheet({ request, first }: { request: ReserveRequest; first: Site
 export function ReserveSheetHost() {
   const { request } = useReserveSheet();
   const { chargerById } = useBuilding();
+  const navigation = useNavigation();
+  // A tapped reminder or a link can change the screen beneath it.
+  useEffect(() => navigation.addListener('state', closeReserve), [navigation]);
   useEffect(() => closeReserve, []);
   const first = request && chargerById.get(request.chargerId);
-  return first && <ReserveSheet request={request} first={first} />;
+  return <SheetHost>{first && <ReserveSheet request={request} first={first} />}</SheetHost>;
 }

@@ -5,10 +5,10 @@ import { CHARGER_CODE_LENGTH, tidyCode } from '@domain/typing';
 
 import { useBuilding } from '@/hooks/useBuilding';
 import { useChargerCode, type Errand } from '@/hooks/useChargerCode';
-import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { useWords } from '@/i18n/Words';
 import { useOffline } from '@/stores/connection';
 import { showToast } from '@/stores/toast';
+import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
 import { useCodeEntry } from './useCodeEntry';
 
