@@ -1,7 +1,7 @@
-import { RULE_PRESETS } from '@domain/rules';
+import { RULE_PRESETS } from '@domain/rules/presets';
+import { fold } from '@domain/text/typing';
 import { DAY, HOUR, MINUTE, floorToSlot, type Instant } from '@domain/time/units';
 import { dayOf, instantAt, shiftDay } from '@domain/time/zone';
-import { fold } from '@domain/typing';
 
 import { TEST_LOGINS } from '../logins';
 import { Story } from './story';

@@ -1,5 +1,5 @@
 import type { Charger, Connector, SitedCharger, Station } from '../model/building';
-import { compareLabels } from '../typing';
+import { compareLabels } from '../text/labels';
 
 export const inService = (charger: SitedCharger): boolean =>
   charger.active && charger.station.active;

@@ -1,9 +1,9 @@
 // What to offer instead of a slot that breaks a rule.
-import type { Refusal } from '../contract/refusals';
-import { DURATION_BOUNDS } from '../rules';
 import { freeRanges, openHours, slotsIn, withinDaytimeCap } from './availability';
 import { findBreach, withinMaxDuration, type Purpose, type Situation } from './checks';
 import { stillLive } from './lifecycle';
+import type { Refusal } from '../contract/refusals';
+import { DURATION_BOUNDS } from '../rules/bounds';
 import { lasting, minutesOf, type Interval } from '../time/intervals';
 import { SLOT_MINUTES, nextBoundary, type Instant } from '../time/units';
 
@@ -32,7 +32,7 @@ export const longestFrom = (situation: Situation, start: Instant, purpose?: Purp
  * The bookable slot of the same length that starts nearest to `wanted`, inside `window`. A tie
  * goes to the earlier of `situations`, one for each charger.
  */
-export function nearestAlternative(
+function nearestAlternative(
   situations: readonly Situation[],
   wanted: Interval,
   window: Interval,

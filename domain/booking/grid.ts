@@ -6,7 +6,7 @@ import type { Span } from '../model/reservations';
 import { byStart, clip, holdsInstant, subtract, type Interval } from '../time/intervals';
 import { HOUR, SLOT, ceilToSlot, floorToSlot, nextBoundary } from '../time/units';
 
-export type RunState =
+type RunState =
   | { state: 'free' }
   | { state: 'booked' }
   | { state: 'mine'; reservationId: string }
@@ -16,7 +16,7 @@ export type RunState =
 /** Neighbouring cells in one state. */
 export type Run = Interval & RunState;
 
-export interface ChargerDay {
+interface ChargerDay {
   charger: SitedCharger;
   /** Reservations that still hold their time. */
   spans: readonly (Interval & { reservationId: string })[];

@@ -2,8 +2,8 @@ import type { Reservation, ReservationStatus, Span, Timing } from '../model/rese
 import { holdsInstant, type Interval } from '../time/intervals';
 import { MINUTE, type Instant } from '../time/units';
 
-export const CHECK_IN_LEAD = 10 * MINUTE;
-export const OVERSTAY_LIMIT = 60 * MINUTE;
+const CHECK_IN_LEAD = 10 * MINUTE;
+const OVERSTAY_LIMIT = 60 * MINUTE;
 /** Nobody is handed a reservation with less time than this to check in. */
 export const MIN_CHECK_IN_TIME = 5 * MINUTE;
 const REMINDER_LEAD = 30 * MINUTE;
@@ -109,3 +109,11 @@ export function spanOf(reservation: Reservation): Span {
   const { id, start, end, status, checkInAt, checkInClosesAt, offerExpiresAt } = reservation;
   return { reservationId: id, start, end, status, checkInAt, checkInClosesAt, offerExpiresAt };
 }
+
+/** What a removal, deactivation or closure would cancel. A charge in progress carries on. */
+export const cancellable = <T extends Timing>(timings: readonly T[], now: Instant): T[] =>
+  timings.filter((each) => each.offerExpiresAt === null && dueStatus(each, now) === 'booked');
+
+/** From check-in to check-out, or null if the member did not charge. */
+export const stayOf = ({ checkInAt, checkOutAt }: Reservation): Interval | null =>
+  checkInAt === null || checkOutAt === null ? null : { start: checkInAt, end: checkOutAt };

@@ -1,9 +1,3 @@
-import type { Refusal } from '../contract/refusals';
-import type { Connector, SitedCharger } from '../model/building';
-import type { Span } from '../model/reservations';
-import { lasting, minutesOf, type Interval } from '../time/intervals';
-import { MINUTE, ceilToSlot, floorToSlot, type Instant } from '../time/units';
-import { compareLabels } from '../typing';
 import {
   freeRanges,
   horizon,
@@ -25,6 +19,12 @@ import {
   type Standing,
 } from './checks';
 import { stillLive } from './lifecycle';
+import type { Refusal } from '../contract/refusals';
+import type { Connector, SitedCharger } from '../model/building';
+import type { Span } from '../model/reservations';
+import { compareLabels } from '../text/labels';
+import { lasting, minutesOf, type Interval } from '../time/intervals';
+import { MINUTE, ceilToSlot, floorToSlot, type Instant } from '../time/units';
 
 const PROPOSAL_COUNT = 3;
 const SWITCH_PENALTY = 30 * MINUTE;

@@ -49,7 +49,7 @@ export function findQueueBreach(standing: Standing, entry: QueueWish): Refusal |
 }
 
 /** All the time in which a reservation made now could lie. */
-export const bookableWindow = (setting: Setting): Interval => ({
+const bookableWindow = (setting: Setting): Interval => ({
   start: floorToSlot(setting.now),
   end: horizon(setting) + setting.rules.maxDurationMin * MINUTE,
 });

@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 
-import { DURATION_BOUNDS, type Bounds } from '../rules';
+import type { Reason, Refusal } from './refusals';
+import { DURATION_BOUNDS, type Bounds } from '../rules/bounds';
+import { tidyCode } from '../text/codes';
+import { parseDecimal } from '../text/typing';
 import { SLOT } from '../time/units';
 import { isTimeZone } from '../time/zone';
-import { parseDecimal, tidyCode } from '../typing';
-import type { Reason, Refusal } from './refusals';
 
 export const LIMITS = {
   name: 80,

@@ -64,7 +64,7 @@ const REASONS_BY_CODE = {
   unavailable: ['mail_failed'],
 } as const;
 
-export type RefusalCode = keyof typeof REASONS_BY_CODE;
+type RefusalCode = keyof typeof REASONS_BY_CODE;
 export type Reason = (typeof REASONS_BY_CODE)[RefusalCode][number];
 
 /** What a refusal's message can mention. */

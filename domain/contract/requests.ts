@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
+import * as field from './fields';
 import { CONDOMINIUM_TYPES, CONNECTORS, PROBLEM_KINDS } from '../model/building';
 import { LANGUAGES, PLATFORMS, ROLES } from '../model/people';
-import { RULE_BOUNDS } from '../rules';
+import { RULE_BOUNDS } from '../rules/bounds';
+import { EMAIL_CODE_LENGTH, INVITE_CODE_LENGTH } from '../text/codes';
 import { SLOT_MINUTES } from '../time/units';
-import { EMAIL_CODE_LENGTH, INVITE_CODE_LENGTH } from '../typing';
-import * as field from './fields';
 
 const { LIMITS, anyCode, boundary, clockTime, durationMin, email, id, instant, name } = field;
 

@@ -36,7 +36,7 @@ export interface User {
 export type ProfileChanges = Partial<Pick<User, 'name' | 'plate' | 'language' | 'toggles'>>;
 
 export const ROLES = ['admin', 'member'] as const;
-export type Role = (typeof ROLES)[number];
+type Role = (typeof ROLES)[number];
 
 /** How long someone who was rejected or removed waits before asking again. */
 export const ASK_AGAIN_AFTER = DAY;

@@ -7,7 +7,7 @@ import { minutesOf, type Interval } from '../time/intervals';
 import { DAY, HOUR, ceilToSlot, type Instant } from '../time/units';
 import { clockOf, dayInterval, dayOf } from '../time/zone';
 
-export const MIN_OPPORTUNITY_MIN = 30;
+const MIN_OPPORTUNITY_MIN = 30;
 
 const ahead = ({ start, end }: Interval, now: Instant): Interval => ({
   start: Math.max(start, ceilToSlot(now)),

@@ -4,7 +4,7 @@ import type { EndCause } from '../model/reservations';
 import type { Interval } from '../time/intervals';
 import type { Instant } from '../time/units';
 
-export type NoticeKind =
+type NoticeKind =
   | 'reminder'
   | 'checkin_open'
   | 'overstay'

@@ -7,7 +7,7 @@ export interface NoticeText {
 }
 
 /** Names and times, already in the condominium's zone and the reader's language. */
-export interface Phrases {
+interface Phrases {
   condo: string;
   time(instant: Instant): string;
   moment(instant: Instant): string;

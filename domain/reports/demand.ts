@@ -21,7 +21,7 @@ export interface DemandProfile {
   isEstablished: boolean;
 }
 
-export type DemandVerdict = 'tooEarly' | 'enough' | 'busy' | 'short';
+type DemandVerdict = 'tooEarly' | 'enough' | 'busy' | 'short';
 
 const HOURS_A_WEEK = 7 * 24;
 /** The epoch fell on a Thursday. */

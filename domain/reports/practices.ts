@@ -1,8 +1,10 @@
 // A member's habits, from their own past reservations.
+import { isCountedNoShow } from './noShows';
 import type { Setting } from '../booking/availability';
+import { stayOf } from '../booking/lifecycle';
 import { cameOnTime } from '../booking/turn';
 import type { Reservation } from '../model/reservations';
-import { clip, minutesOf, totalMinutes, type Interval } from '../time/intervals';
+import { clip, minutesOf, totalMinutes } from '../time/intervals';
 import { MINUTE, SLOT_MINUTES, type Instant } from '../time/units';
 import { dayInterval, dayOf, shiftDay } from '../time/zone';
 
@@ -34,10 +36,6 @@ export interface Practices {
   /** What matters most to neighbours comes first. */
   tips: Tip[];
 }
-
-/** From check-in to check-out, or null if the member did not charge. */
-export const stayOf = ({ checkInAt, checkOutAt }: Reservation): Interval | null =>
-  checkInAt === null || checkOutAt === null ? null : { start: checkInAt, end: checkOutAt };
 
 const isCharge = (reservation: Reservation): reservation is Charge => stayOf(reservation) !== null;
 const isLate = (charge: Charge) => !cameOnTime(charge);
@@ -97,7 +95,7 @@ export function reviewPractices(reservations: readonly Reservation[], clock: Clo
   const since = practicesSince(clock);
   const recent = reservations.filter(({ start }) => start >= since);
   const charges = recent.filter(isCharge);
-  const missed = recent.filter(({ status, excused }) => status === 'no_show' && !excused).length;
+  const missed = recent.filter(isCountedNoShow).length;
   const turns = charges.length + missed;
   const isTelling = turns >= MIN_TURNS;
   return {

@@ -1,10 +1,12 @@
 import { isCountedNoShow } from './noShows';
 import { maxKwh } from '../booking/chargers';
+import { stayOf } from '../booking/lifecycle';
 import type { Charger } from '../model/building';
 import type { Membership } from '../model/people';
 import type { Reservation } from '../model/reservations';
+import { compareLabels } from '../text/labels';
+import { fold } from '../text/typing';
 import { minutesOf } from '../time/intervals';
-import { compareLabels, fold } from '../typing';
 
 export interface Usage {
   charges: number;
@@ -45,10 +47,11 @@ const add = <T extends Usage>(sum: T, usage: Usage): T => ({
 });
 
 function usageOf(reservation: Reservation, charger: Charger | undefined): Usage | null {
-  const { checkInAt, checkOutAt, kWh } = reservation;
+  const { kWh } = reservation;
   if (isCountedNoShow(reservation)) return { ...NO_USAGE, noShows: 1 };
-  if (checkInAt === null || checkOutAt === null) return null;
-  const minutes = minutesOf({ start: checkInAt, end: checkOutAt });
+  const stay = stayOf(reservation);
+  if (!stay) return null;
+  const minutes = minutesOf(stay);
   const estimatedKwh = kWh === null && charger ? maxKwh(charger, minutes) : 0;
   return { charges: 1, minutes, enteredKwh: kWh ?? 0, estimatedKwh, noShows: 0 };
 }

@@ -1,8 +1,8 @@
 import { isTimeZone } from './zone';
-import { fold } from '../typing';
+import { fold } from '../text/typing';
 
 /** One row of the tz database: the zones of a country whose clocks agree today. */
-export interface ZoneGroup {
+interface ZoneGroup {
   name: string;
   group: readonly string[];
   alternativeName: string;
@@ -11,7 +11,7 @@ export interface ZoneGroup {
   rawOffsetInMinutes: number;
 }
 
-export interface ZoneMatch {
+interface ZoneMatch {
   timeZone: string;
   city: string;
   country: string;

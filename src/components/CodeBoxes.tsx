@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { tidyCode } from '@domain/typing';
+import { tidyCode } from '@domain/text/codes';
 
 import { corner, themed } from '@/theme';
 

@@ -1,7 +1,7 @@
 import { canCheckIn, checkInOpensAt } from '@domain/booking/lifecycle';
 import { isEarlyFor } from '@domain/booking/walkUp';
 import type { Reservation } from '@domain/model/reservations';
-import { CHARGER_CODE_LENGTH } from '@domain/typing';
+import { CHARGER_CODE_LENGTH } from '@domain/text/codes';
 
 import { confirmByTouch } from '@/services/device';
 import { Failed } from '@/services/failure';

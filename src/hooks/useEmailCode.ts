@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import type { RequestOf } from '@domain/contract/requests';
+import { EMAIL_CODE_PAUSE } from '@domain/text/codes';
 import { SECOND, type Instant } from '@domain/time/units';
-import { EMAIL_CODE_PAUSE } from '@domain/typing';
 
 import { useWords } from '@/i18n/Words';
 import { Failed } from '@/services/failure';

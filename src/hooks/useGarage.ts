@@ -1,4 +1,4 @@
-import { cancellable } from '@domain/garage';
+import { cancellable } from '@domain/booking/lifecycle';
 import type { Charger, Station } from '@domain/model/building';
 import type { Reservation } from '@domain/model/reservations';
 

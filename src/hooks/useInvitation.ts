@@ -2,7 +2,7 @@ import { addEventListener, clearInitialURL, getLinkingURL, useLinkingURL } from 
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
-import { inviteCodeIn } from '@domain/access';
+import { inviteCodeIn } from '@domain/text/codes';
 
 import { useSteadyCallback } from '@/utils/useSteadyCallback';
 

@@ -5,7 +5,7 @@ import { Share } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { spanOf } from '@domain/booking/lifecycle';
-import { RULE_PRESETS } from '@domain/rules';
+import { RULE_PRESETS } from '@domain/rules/presets';
 
 import { useChoices } from '@/stores/choices';
 

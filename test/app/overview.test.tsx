@@ -5,7 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { FlatList } from 'react-native';
 
 import { sumUsage } from '@domain/reports/usage';
-import { RULE_PRESETS } from '@domain/rules';
+import { RULE_PRESETS } from '@domain/rules/presets';
 import { HOUR } from '@domain/time/units';
 
 import { Failed } from '@/services/failure';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { findBreach } from '@domain/booking/checks';
 import { longestFrom, suggestFix } from '@domain/booking/fixes';
-import { RULE_PRESETS } from '@domain/rules';
+import { RULE_PRESETS } from '@domain/rules/presets';
 import { lasting } from '@domain/time/intervals';
 import { DAY } from '@domain/time/units';
 import { instantAt } from '@domain/time/zone';

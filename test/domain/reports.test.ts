@@ -1,7 +1,7 @@
 import { spanOf } from '@domain/booking/lifecycle';
 import { judgeDemand, peakOf, profileDemand } from '@domain/reports/demand';
 import { countNoShows } from '@domain/reports/noShows';
-import { bookedShare, leadingSpan } from '@domain/reports/today';
+import { bookedShare, leadingSpan } from '@domain/reports/occupancy';
 import { sumUsage } from '@domain/reports/usage';
 import { DAY, MINUTE } from '@domain/time/units';
 

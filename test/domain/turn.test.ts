@@ -1,5 +1,5 @@
 import { nextOccurrence, usualDuration } from '@domain/booking/again';
-import { spanOf } from '@domain/booking/lifecycle';
+import { cancellable, spanOf } from '@domain/booking/lifecycle';
 import {
   cameOnTime,
   canChange,
@@ -128,4 +128,15 @@ test('a missed deadline is remembered for an hour, swept or not', () => {
     expect(justMissedAt(membership, at('15:14'))).toBe(at('14:15'));
     expect(justMissedAt(membership, at('15:15'))).toBeNull();
   }
+});
+
+test('only bookings that still stand count as cancellable', () => {
+  const late = aReservation(at('14:15'));
+  const ahead = aReservation(at('18:00'));
+  const others = [
+    aReservation(at('14:00')),
+    aReservation(at('13:45'), 60, { status: 'active' }),
+    aReservation(at('19:00'), 60, { provisional: true, offerExpiresAt: at('14:25') }),
+  ];
+  expect(cancellable([late, ahead, ...others], at('14:20'))).toEqual([late, ahead]);
 });

@@ -2,8 +2,9 @@ import * as v from 'valibot';
 
 import * as field from '@domain/contract/fields';
 import { requests } from '@domain/contract/requests';
-import { RULE_PRESETS } from '@domain/rules';
-import { fold } from '@domain/typing';
+import { RULE_PRESETS } from '@domain/rules/presets';
+import { inviteCodeIn } from '@domain/text/codes';
+import { fold } from '@domain/text/typing';
 
 function read(schema, typed) {
   const result = v.safeParse(v.object({ value: schema }), { value: typed });
@@ -49,4 +50,16 @@ test('search ignores case and accents', () => {
 
 test.each(Object.entries(RULE_PRESETS))('the %s preset is within the limits', (_, rules) => {
   expect(read(requests.updateRules.entries.rules, rules)).toEqual(rules);
+});
+
+test.each([
+  ['plugturn://join/K7WM2345', 'K7WM2345'],
+  ['https://plugturn.example/join/k7wm-2345/?from=mail', 'K7WM2345'],
+  ['exp://127.0.0.1:8081/--/join/K7WM2345', 'K7WM2345'],
+  ['Join us at plugturn://join/K7WM2345. See you!', 'K7WM2345'],
+  ['plugturn://join/K7WM234', null],
+  ['plugturn://join/K7WM23456', null],
+  ['https://plugturn.example/', null],
+])('the invite code in %s is %s', (text, code) => {
+  expect(inviteCodeIn(text)).toBe(code);
 });

@@ -1,4 +1,4 @@
-import { EMAIL_CODE_PAUSE } from '@domain/typing';
+import { EMAIL_CODE_PAUSE } from '@domain/text/codes';
 
 import { TEST_PASSWORD } from '../../dev/logins';
 import { having } from '../../functions/src/store/queries';

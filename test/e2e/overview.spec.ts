@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { memberKey } from '@domain/model/collections';
-import { RULE_PRESETS } from '@domain/rules';
+import { RULE_PRESETS } from '@domain/rules/presets';
 import { HOUR } from '@domain/time/units';
 
 import { expect, test } from './support/fixtures';

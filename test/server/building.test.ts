@@ -1,4 +1,4 @@
-import { DEFAULT_RULES } from '@domain/rules';
+import { DEFAULT_RULES } from '@domain/rules/presets';
 
 import { Condo, book } from '../../dev/sandbox/Condo';
 import { ZONE, at } from '../support/time';

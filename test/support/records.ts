@@ -1,6 +1,6 @@
 // Documents as the server writes them, for tests that run without it.
 import { checkInDeadline } from '@domain/booking/lifecycle';
-import { DEFAULT_RULES } from '@domain/rules';
+import { DEFAULT_RULES } from '@domain/rules/presets';
 import { lasting } from '@domain/time/intervals';
 
 import { ZONE, at } from './time';

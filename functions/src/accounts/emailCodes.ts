@@ -1,6 +1,6 @@
 import type { Refusal } from '@domain/contract/refusals';
+import { EMAIL_CODE_LENGTH, EMAIL_CODE_MINUTES, EMAIL_CODE_PAUSE } from '@domain/text/codes';
 import { MINUTE } from '@domain/time/units';
-import { EMAIL_CODE_LENGTH, EMAIL_CODE_MINUTES, EMAIL_CODE_PAUSE } from '@domain/typing';
 
 import { allow, refund, throttled } from './throttle';
 import type { Handler, Visit } from '../calls/handler';

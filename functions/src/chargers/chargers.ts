@@ -1,6 +1,6 @@
 import { LIMITS } from '@domain/contract/fields';
 import type { Charger } from '@domain/model/building';
-import { CHARGER_CODE_LENGTH } from '@domain/typing';
+import { CHARGER_CODE_LENGTH } from '@domain/text/codes';
 
 import { changeOf, offerNewTime, refuseIfForeign } from './service';
 import { administer } from '../calls/access';

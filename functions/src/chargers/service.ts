@@ -1,4 +1,4 @@
-import { RULE_BOUNDS } from '@domain/rules';
+import { RULE_BOUNDS } from '@domain/rules/bounds';
 import type { Interval } from '@domain/time/intervals';
 import { DAY, floorToSlot } from '@domain/time/units';
 

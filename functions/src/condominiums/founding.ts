@@ -1,6 +1,6 @@
 import { LIMITS } from '@domain/contract/fields';
 import type { Condominium } from '@domain/model/building';
-import { DEFAULT_RULES } from '@domain/rules';
+import { DEFAULT_RULES } from '@domain/rules/presets';
 import { SLOT_MINUTES } from '@domain/time/units';
 
 import { administer, requireAdmin } from '../calls/access';

@@ -1,8 +1,8 @@
 import type { Condominium } from '@domain/model/building';
 import { memberKey } from '@domain/model/collections';
 import type { Membership, User } from '@domain/model/people';
+import { INVITE_CODE_LENGTH } from '@domain/text/codes';
 import type { Instant } from '@domain/time/units';
-import { INVITE_CODE_LENGTH } from '@domain/typing';
 
 import { sharedProfile } from '../accounts/profile';
 import { guess } from '../accounts/throttle';

@@ -1,6 +1,6 @@
 import { createHash, createHmac, randomInt } from 'node:crypto';
 
-import { CODE_ALPHABET } from '@domain/typing';
+import { CODE_ALPHABET } from '@domain/text/codes';
 
 /** The same parts always give the same id, which is what makes a repeated write harmless. */
 export const digest = (...parts: unknown[]): string =>

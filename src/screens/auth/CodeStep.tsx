@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { EMAIL_CODE_LENGTH, EMAIL_CODE_MINUTES } from '@domain/text/codes';
 import { SECOND } from '@domain/time/units';
-import { EMAIL_CODE_LENGTH, EMAIL_CODE_MINUTES } from '@domain/typing';
 
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';

@@ -1,9 +1,8 @@
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { inviteCodeIn } from '@domain/access';
 import { requests } from '@domain/contract/requests';
-import { INVITE_CODE_LENGTH } from '@domain/typing';
+import { INVITE_CODE_LENGTH, inviteCodeIn } from '@domain/text/codes';
 
 import { Callout } from '@/components/Callout';
 import { CodeBoxes } from '@/components/CodeBoxes';

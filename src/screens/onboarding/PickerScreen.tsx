@@ -1,4 +1,4 @@
-import { groupMemberships } from '@domain/access';
+import { groupMemberships } from '@domain/people/memberships';
 
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';

@@ -1,6 +1,6 @@
 import { memo, type PropsWithChildren } from 'react';
 
-import { DURATION_BOUNDS } from '@domain/rules';
+import { DURATION_BOUNDS } from '@domain/rules/bounds';
 import { SLOT, type Instant } from '@domain/time/units';
 import { clockOf, dayOf, instantAt } from '@domain/time/zone';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { Membership } from '@domain/model/people';
-import { compareLabels } from '@domain/typing';
+import { compareLabels } from '@domain/text/labels';
 
 import { Button } from '@/components/Button';
 import { Emblem } from '@/components/Emblem';

@@ -1,5 +1,5 @@
 import { CONNECTORS, type Connector, type Station } from '@domain/model/building';
-import { compareLabels } from '@domain/typing';
+import { compareLabels } from '@domain/text/labels';
 
 import { Input, type InputProps } from '@/components/Input';
 import { Column } from '@/components/Layout';

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { spansIn } from '@domain/booking/availability';
 import { chargerNow } from '@domain/booking/grid';
-import { bookedShare } from '@domain/reports/today';
+import { bookedShare } from '@domain/reports/occupancy';
 
 import { useBuilding, useSetting } from '@/hooks/useBuilding';
 import { useOccupancy } from '@/hooks/useOccupancy';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import * as v from 'valibot';
 
 import { requests } from '@domain/contract/requests';
-import { labelAfter, numberedLabels } from '@domain/garage';
+import { labelAfter, numberedLabels } from '@domain/text/labels';
 
 import { useBuilding } from '@/hooks/useBuilding';
 import { useForm } from '@/hooks/useForm';

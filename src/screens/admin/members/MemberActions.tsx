@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { cancellable } from '@domain/garage';
+import { cancellable } from '@domain/booking/lifecycle';
 import type { Membership } from '@domain/model/people';
 
 import { Emblem } from '@/components/Emblem';

@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo } from 'react';
 
 import type { Membership } from '@domain/model/people';
-import { searchRoster } from '@domain/roster';
-import { compareLabels } from '@domain/typing';
+import { searchRoster } from '@domain/people/rosterSearch';
+import { compareLabels } from '@domain/text/labels';
 
 import { combine, type Resource } from '@/hooks/useLive';
 import { useJoinRequests, useMembers } from '@/hooks/useRoster';

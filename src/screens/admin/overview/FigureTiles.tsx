@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { bookedShare } from '@domain/reports/today';
+import { bookedShare } from '@domain/reports/occupancy';
 
 import { Panel } from '@/components/Panel';
 import { Touchable } from '@/components/Touchable';

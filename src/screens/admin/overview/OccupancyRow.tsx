@@ -7,7 +7,7 @@ import { chargerNow, runsOf } from '@domain/booking/grid';
 import { stillLive } from '@domain/booking/lifecycle';
 import type { SitedCharger } from '@domain/model/building';
 import type { Occupancy, Span } from '@domain/model/reservations';
-import { bookedShare, leadingSpan } from '@domain/reports/today';
+import { bookedShare, leadingSpan } from '@domain/reports/occupancy';
 import type { Instant } from '@domain/time/units';
 import { dayInterval } from '@domain/time/zone';
 

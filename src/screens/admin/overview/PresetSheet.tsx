@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { RULE_PRESETS, type RulePreset } from '@domain/rules';
+import { RULE_PRESETS, type RulePreset } from '@domain/rules/presets';
 
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';

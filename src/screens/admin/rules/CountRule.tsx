@@ -1,7 +1,7 @@
 import { TextInput } from 'react-native';
 
 import { STRIKE_WINDOW_DAYS } from '@domain/booking/strikes';
-import { RULE_BOUNDS } from '@domain/rules';
+import { RULE_BOUNDS } from '@domain/rules/bounds';
 
 import { Stepper } from '@/components/Stepper';
 import { Txt } from '@/components/Txt';

@@ -1,4 +1,4 @@
-import { RULE_BOUNDS } from '@domain/rules';
+import { RULE_BOUNDS } from '@domain/rules/bounds';
 
 import { Stepper } from '@/components/Stepper';
 import { Switcher } from '@/components/Switcher';

@@ -1,4 +1,4 @@
-import { RULE_PRESETS } from '@domain/rules';
+import { RULE_PRESETS } from '@domain/rules/presets';
 import { DAY, MINUTE, SLOT_MINUTES } from '@domain/time/units';
 import { clockOf, minuteOfDay } from '@domain/time/zone';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { RulePreset } from '@domain/rules';
+import type { RulePreset } from '@domain/rules/presets';
 
 import { Emblem } from '@/components/Emblem';
 import { Icon, type IconName } from '@/components/Icon';

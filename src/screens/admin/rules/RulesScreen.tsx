@@ -1,5 +1,6 @@
-import { presetOf } from '@domain/ruleChanges';
-import { RULE_BOUNDS, RULE_PRESETS } from '@domain/rules';
+import { RULE_BOUNDS } from '@domain/rules/bounds';
+import { presetOf } from '@domain/rules/changes';
+import { RULE_PRESETS } from '@domain/rules/presets';
 
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';

@@ -3,8 +3,8 @@ import * as v from 'valibot';
 
 import { requests } from '@domain/contract/requests';
 import type { RuleValues } from '@domain/model/building';
-import { changedRules } from '@domain/ruleChanges';
-import { RULE_BOUNDS } from '@domain/rules';
+import { RULE_BOUNDS } from '@domain/rules/bounds';
+import { changedRules } from '@domain/rules/changes';
 
 import { useBuilding } from '@/hooks/useBuilding';
 import type { NumberRule } from '@/screens/member/rules/useRuleWording';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { fold } from '@domain/typing';
+import { fold } from '@domain/text/typing';
 
 import { SearchInput } from '@/components/Input';
 import { PillChoice } from '@/components/PillChoice';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { presetOf } from '@domain/ruleChanges';
+import { presetOf } from '@domain/rules/changes';
 
 import { Emblem } from '@/components/Emblem';
 import { Item } from '@/components/Item';

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { hasConnector } from '@domain/booking/chargers';
 import { CONNECTORS, type SitedCharger, type Station } from '@domain/model/building';
-import { compareLabels } from '@domain/typing';
+import { compareLabels } from '@domain/text/labels';
 
 import { useBuilding } from '@/hooks/useBuilding';
 import { useChoices, type ChargerFilter } from '@/stores/choices';

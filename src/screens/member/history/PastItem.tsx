@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { stayOf } from '@domain/booking/lifecycle';
 import type { Reservation } from '@domain/model/reservations';
-import { stayOf } from '@domain/reports/practices';
 
 import { Button } from '@/components/Button';
 import { Emblem } from '@/components/Emblem';

@@ -1,6 +1,6 @@
 import { STRIKE_WINDOW_DAYS } from '@domain/booking/strikes';
 import type { RuleValues } from '@domain/model/building';
-import type { RULE_BOUNDS } from '@domain/rules';
+import type { RULE_BOUNDS } from '@domain/rules/bounds';
 
 import { useWords } from '@/i18n/Words';
 

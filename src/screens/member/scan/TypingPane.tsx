@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CHARGER_CODE_LENGTH } from '@domain/typing';
+import { CHARGER_CODE_LENGTH } from '@domain/text/codes';
 
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';

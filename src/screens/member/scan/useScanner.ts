@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { CHARGER_CODE_LENGTH, tidyCode } from '@domain/typing';
+import { CHARGER_CODE_LENGTH, tidyCode } from '@domain/text/codes';
 
 import { useBuilding } from '@/hooks/useBuilding';
 import { useChargerCode, type Errand } from '@/hooks/useChargerCode';

@@ -1,11 +1,5 @@
-// What an administrator needs worked out before changing the garage.
-import { dueStatus } from './booking/lifecycle';
-import type { Timing } from './model/reservations';
-import type { Instant } from './time/units';
-
-/** What a removal, deactivation or closure would cancel. A charge in progress carries on. */
-export const cancellable = <T extends Timing>(timings: readonly T[], now: Instant): T[] =>
-  timings.filter((each) => each.offerExpiresAt === null && dueStatus(each, now) === 'booked');
+/** Puts "Bay 2" before "Bay 10". */
+export const compareLabels = new Intl.Collator('en', { numeric: true }).compare;
 
 /** Counts on from the label's last number, keeping its leading zeros. Without one, it is number 1. */
 export function labelAfter(label: string, steps: number): string {

@@ -1,5 +1,5 @@
-import type { RuleValues } from './model/building';
-import { DEFAULT_RULES, RULE_PRESETS, type RulePreset } from './rules';
+import { DEFAULT_RULES, RULE_PRESETS, type RulePreset } from './presets';
+import type { RuleValues } from '../model/building';
 
 const RULE_NAMES = Object.keys(DEFAULT_RULES) as (keyof RuleValues)[];
 const PRESET_NAMES = Object.keys(RULE_PRESETS) as RulePreset[];

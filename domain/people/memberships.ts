@@ -1,7 +1,7 @@
-// How a person gets into a condominium, and where they stand with each.
-import type { Membership } from './model/people';
-import { DAY, type Instant } from './time/units';
-import { INVITE_CODE_LENGTH, compareLabels, tidyCode } from './typing';
+// Where a person stands with each of their condominiums.
+import type { Membership } from '../model/people';
+import { compareLabels } from '../text/labels';
+import { DAY, type Instant } from '../time/units';
 
 /** How long a rejection or removal stays in view once the person may ask again. */
 const REFUSAL_SHOWN_FOR = 7 * DAY;
@@ -14,10 +14,4 @@ export function groupMemberships(memberships: readonly Membership[], now: Instan
     pending: sorted.filter(({ status }) => status === 'pending'),
     refused: sorted.filter(({ askAgainAt }) => askAgainAt && now < askAgainAt + REFUSAL_SHOWN_FOR),
   };
-}
-
-/** Finds `plugturn://join/CODE` or `https://host/join/CODE`, alone or in a pasted message. */
-export function inviteCodeIn(text: string): string | null {
-  const code = tidyCode(/\/join\/([a-z\d-]+)/i.exec(text)?.[1] ?? '');
-  return code.length === INVITE_CODE_LENGTH ? code : null;
 }

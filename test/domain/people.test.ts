@@ -1,20 +1,9 @@
-import { groupMemberships, inviteCodeIn } from '@domain/access';
+import { groupMemberships } from '@domain/people/memberships';
+import { searchRoster } from '@domain/people/rosterSearch';
 import { DAY } from '@domain/time/units';
 
 import { aMembership } from '../support/records';
 import { at } from '../support/time';
-
-test.each([
-  ['plugturn://join/K7WM2345', 'K7WM2345'],
-  ['https://plugturn.example/join/k7wm-2345/?from=mail', 'K7WM2345'],
-  ['exp://127.0.0.1:8081/--/join/K7WM2345', 'K7WM2345'],
-  ['Join us at plugturn://join/K7WM2345. See you!', 'K7WM2345'],
-  ['plugturn://join/K7WM234', null],
-  ['plugturn://join/K7WM23456', null],
-  ['https://plugturn.example/', null],
-])('the invite code in %s is %s', (text, code) => {
-  expect(inviteCodeIn(text)).toBe(code);
-});
 
 test('memberships are grouped by name, without those left or refused long ago', () => {
   const now = at('14:20');
@@ -35,4 +24,21 @@ test('memberships are grouped by name, without those left or refused long ago', 
     ['Asked'],
     ['Rejected', 'Removed'],
   ]);
+});
+
+describe('searching the roster', () => {
+  const fabio = { name: 'Fábio Araújo', unit: '6B', plate: 'EVX-2D88' };
+  const ana = { name: 'Ana Souza', unit: null, plate: null };
+
+  test.each([
+    ['', [fabio, ana]],
+    [' ARAUJO ', [fabio]],
+    ['6b fáb', [fabio]],
+    ['evx2d', [fabio]],
+    ['sóuza', [ana]],
+    ['ana 6b', []],
+    ['null', []],
+  ])('for "%s"', (typed, expected) => {
+    expect(searchRoster([fabio, ana], typed)).toEqual(expected);
+  });
 });

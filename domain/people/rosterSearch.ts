@@ -1,5 +1,5 @@
-import type { Membership } from './model/people';
-import { fold } from './typing';
+import type { Membership } from '../model/people';
+import { fold } from '../text/typing';
 
 /** Plates are written with and without a hyphen. */
 const plain = (text: string) => fold(text).replaceAll('-', '');
