@@ -137,3 +137,14 @@ scenario(
     expect(counts).toMatchObject({ reservations: 1, unmetWishes: 1 });
   },
 );
+
+scenario(
+  'each of two reports on one reservation gets its own answer',
+  async ({ helena, ana, c1, all, topicsOf }) => {
+    const made = await book(ana, c1, at('09:00'));
+    for (const kind of ['broken', 'no_signal']) await ana.call('reportProblem', { ...made, kind });
+    for (const { id } of await all('problems'))
+      await helena.call('resolveProblem', { problemId: id });
+    expect(await topicsOf(ana)).toEqual(['problem_resolved', 'problem_resolved']);
+  },
+);

@@ -74,6 +74,7 @@ export const resolveProblem: Handler<'resolveProblem'> = async (call, request) =
       notify(attempt, condo, {
         userId,
         refId,
+        occasion: digest(id, problem.createdAt),
         topic: 'problem_resolved',
         params: { charger: label },
       });
