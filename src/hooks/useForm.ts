@@ -5,6 +5,7 @@ import * as v from 'valibot';
 import { refusalFor } from '@domain/contract/fields';
 
 import { useWords } from '@/i18n/Words';
+import { showToast } from '@/stores/toast';
 
 import type { Failure, Outcome } from './useAction';
 
@@ -74,3 +75,12 @@ export function useForm<Values extends FormikValues, Schema extends v.GenericSch
     }),
   };
 }
+
+/** For `then`: says that it worked and closes the sheet, or leaves the failure to the form. */
+export const closing = (onClose: () => void, success: string) => (outcome: Outcome<unknown>) => {
+  if (outcome.ok) {
+    showToast(success);
+    onClose();
+  }
+  return outcome;
+};

@@ -7,10 +7,10 @@ import { useForm } from '@/hooks/useForm';
 import { useNewProfile } from '@/hooks/useSignIn';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useWords } from '@/i18n/Words';
+import { FormScreen } from '@/screens/shared/FormScreen';
 import { Launch } from '@/screens/shared/Launch';
 
 import { NameInput } from './AccountInputs';
-import { FormScreen } from './FormScreen';
 
 const schema = v.pick(requests.ensureProfile, ['name']);
 

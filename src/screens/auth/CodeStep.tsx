@@ -11,10 +11,9 @@ import { Column } from '@/components/Layout';
 import type { Action } from '@/hooks/useAction';
 import type { CodeSending } from '@/hooks/useEmailCode';
 import { useWords } from '@/i18n/Words';
+import { FormScreen } from '@/screens/shared/FormScreen';
 import { useClock } from '@/stores/clock';
 import { showToast } from '@/stores/toast';
-
-import { FormScreen } from './FormScreen';
 
 function ResendButton({ sending, onPress }: { sending: CodeSending; onPress(): void }) {
   const { t } = useWords();

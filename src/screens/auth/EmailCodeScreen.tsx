@@ -9,11 +9,11 @@ import { useCodeSending, useCodeSignIn } from '@/hooks/useEmailCode';
 import { useForm } from '@/hooks/useForm';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
+import { FormScreen } from '@/screens/shared/FormScreen';
 import { showToast } from '@/stores/toast';
 
 import { EmailInput, NewPasswordInput } from './AccountInputs';
 import { CodeStep } from './CodeStep';
-import { FormScreen } from './FormScreen';
 import { PasswordRemoved } from './PasswordRemoved';
 
 const SCHEMAS = {

@@ -5,9 +5,9 @@ import { useForm } from '@/hooks/useForm';
 import { newAccount, useSignUp } from '@/hooks/useSignIn';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
+import { FormScreen } from '@/screens/shared/FormScreen';
 
 import { EmailInput, NameInput, NewPasswordInput } from './AccountInputs';
-import { FormScreen } from './FormScreen';
 import { OtherWays } from './OtherWays';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {

@@ -12,7 +12,7 @@ import { useForm } from '@/hooks/useForm';
 import { useAwaitedMembership } from '@/hooks/useMembership';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
-import { FormScreen } from '@/screens/auth/FormScreen';
+import { FormScreen } from '@/screens/shared/FormScreen';
 
 import { openMembership } from './openMembership';
 

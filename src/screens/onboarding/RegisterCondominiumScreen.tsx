@@ -8,7 +8,7 @@ import { useForm } from '@/hooks/useForm';
 import { useAwaitedMembership } from '@/hooks/useMembership';
 import { usePhoneZone } from '@/i18n/locale';
 import { useWords } from '@/i18n/Words';
-import { FormScreen } from '@/screens/auth/FormScreen';
+import { FormScreen } from '@/screens/shared/FormScreen';
 import { useDiscardGuard } from '@/screens/shared/useDiscardGuard';
 import { showToast } from '@/stores/toast';
 

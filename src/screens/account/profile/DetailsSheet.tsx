@@ -5,15 +5,12 @@ import * as v from 'valibot';
 import { name, plate } from '@domain/contract/fields';
 import type { User } from '@domain/model/people';
 
-import { Button } from '@/components/Button';
-import { FailureNote } from '@/components/FailureNote';
 import { Input } from '@/components/Input';
-import { Sheet } from '@/components/Sheet';
-import { useForm } from '@/hooks/useForm';
+import { closing, useForm } from '@/hooks/useForm';
 import { useUpdateProfile } from '@/hooks/useProfileChanges';
 import { useWords } from '@/i18n/Words';
-import { useOffline } from '@/stores/connection';
-import { showToast } from '@/stores/toast';
+import { NameInput } from '@/screens/auth/AccountInputs';
+import { FormSheet } from '@/screens/shared/FormSheet';
 
 const schema = v.object({ name, plate });
 
@@ -27,44 +24,24 @@ interface DetailsSheetProps {
 
 export function DetailsSheet({ user, focus, onClose }: DetailsSheetProps) {
   const { t } = useWords();
-  const isOffline = useOffline();
   const update = useUpdateProfile();
   const plateInput = useRef<TextInput>(null);
   const form = useForm({
     schema,
     initialValues: { name: user.name, plate: user.plate ?? '' },
-    async onSubmit(details) {
-      const outcome = await update.run(details);
-      if (!outcome.ok) return outcome;
-      onClose();
-      showToast(t('profile.saved'));
-    },
+    onSubmit: (details) => update.run(details).then(closing(onClose, t('profile.saved'))),
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('profile.edit')}
-      holdsTyping={form.dirty}
+      submitLabel={t('common.save')}
+      form={form}
       onClose={onClose}
-      footer={
-        <>
-          <FailureNote failure={isOffline ? { reason: 'offline' } : form.failure} />
-          <Button
-            label={t('common.save')}
-            needsConnection
-            pending={form.pending}
-            onPress={form.submit}
-          />
-        </>
-      }
     >
-      <Input
+      <NameInput
         {...form.input('name')}
-        label={t('field.name')}
-        icon="person-outline"
         autoFocus={focus === 'name'}
-        autoComplete="name"
-        autoCapitalize="words"
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => plateInput.current?.focus()}
@@ -83,6 +60,6 @@ export function DetailsSheet({ user, focus, onClose }: DetailsSheetProps) {
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

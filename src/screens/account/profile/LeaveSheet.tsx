@@ -1,11 +1,11 @@
-import { dueStatus } from '@domain/booking/lifecycle';
+import { cancellable } from '@domain/booking/lifecycle';
 import type { Membership } from '@domain/model/people';
 
 import { Callout } from '@/components/Callout';
 import { useCallable } from '@/hooks/useAction';
+import { closing } from '@/hooks/useForm';
 import { useWords } from '@/i18n/Words';
 import { useNow } from '@/stores/clock';
-import { showToast } from '@/stores/toast';
 
 import { DepartureSheet } from './DepartureSheet';
 
@@ -14,13 +14,7 @@ export function LeaveSheet({ membership, onClose }: { membership: Membership; on
   const { t } = useWords();
   const now = useNow();
   const leaving = useCallable('leaveCondominium');
-  const count = holds.filter((hold) => dueStatus(hold, now) === 'booked').length;
-
-  async function leave() {
-    if (!(await leaving.run({ condoId })).ok) return;
-    onClose();
-    showToast(t('profile.leave.done', { name }));
-  }
+  const count = cancellable(holds, now).length;
 
   return (
     <DepartureSheet
@@ -30,7 +24,9 @@ export function LeaveSheet({ membership, onClose }: { membership: Membership; on
       keepLabel={t('profile.leave.keep')}
       action={leaving}
       lastAdminOf={leaving.failure?.reason === 'last_admin' ? membership : undefined}
-      onConfirm={leave}
+      onConfirm={() =>
+        leaving.run({ condoId }).then(closing(onClose, t('profile.leave.done', { name })))
+      }
       onClose={onClose}
     >
       {count > 0 && <Callout tone="warning" text={t('profile.leave.cancels', { count })} />}

@@ -8,9 +8,9 @@ import { PillChoice } from '@/components/PillChoice';
 import { Stepper } from '@/components/Stepper';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
+import { FormSheet } from '@/screens/shared/FormSheet';
 
 import { LabelField, PlugFields, StationChoice, StationFields } from './fields';
-import { FormSheet } from './FormSheet';
 import { NEW_STATION, useNewChargers } from './useNewChargers';
 
 const USUAL_COUNTS = [5, 10, 25].map((value) => ({ value, label: String(value) }));

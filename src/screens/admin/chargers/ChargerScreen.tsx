@@ -13,6 +13,7 @@ import { RoundButton } from '@/components/RoundButton';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
+import { ConfirmCall } from '@/screens/shared/ConfirmCall';
 import { Screen } from '@/screens/shared/Screen';
 
 import { ChargerCode, PosterButton } from './ChargerCode';
@@ -20,7 +21,6 @@ import { Closures } from './Closures';
 import { EditChargerSheet } from './EditChargerSheet';
 import { ServiceButton } from './ServiceButton';
 import { StationServiceButton } from './StationSheet';
-import { ConfirmCall } from '../ConfirmCall';
 
 function CodePanel({ charger }: { charger: SitedCharger }) {
   const { id: chargerId, condoId, label } = charger;

@@ -16,15 +16,15 @@ import { Loaded } from '@/components/Loaded';
 import { Divided } from '@/components/Panel';
 import { useCallable, type Failure } from '@/hooks/useAction';
 import { useRequestIds } from '@/hooks/useBooking';
-import { useForm } from '@/hooks/useForm';
+import { closing, useForm } from '@/hooks/useForm';
 import { useAtStake } from '@/hooks/useGarage';
 import { usePerson } from '@/hooks/usePerson';
 import { useWords } from '@/i18n/Words';
+import { FormSheet } from '@/screens/shared/FormSheet';
 import { MomentInput } from '@/screens/shared/MomentInput';
 import { ZoneNote } from '@/screens/shared/StandingNotes';
 import { useNow } from '@/stores/clock';
 
-import { FormSheet, closing } from './FormSheet';
 import { PersonEmblem } from '../schedule/PersonEmblem';
 
 const schema = v.pick(requests.closeCharger, ['start', 'end', 'reason']);

@@ -5,11 +5,11 @@ import type { Charger } from '@domain/model/building';
 
 import { useCallable } from '@/hooks/useAction';
 import { useBuilding } from '@/hooks/useBuilding';
-import { useForm } from '@/hooks/useForm';
+import { closing, useForm } from '@/hooks/useForm';
 import { useWords } from '@/i18n/Words';
+import { FormSheet } from '@/screens/shared/FormSheet';
 
 import { LabelField, PlugFields, StationChoice, stationOptions } from './fields';
-import { FormSheet, closing } from './FormSheet';
 
 const schema = v.pick(requests.saveCharger, ['stationId', 'label', 'connector', 'powerKw']);
 

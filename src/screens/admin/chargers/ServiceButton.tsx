@@ -5,8 +5,7 @@ import type { RequestOf } from '@domain/contract/requests';
 import { Button } from '@/components/Button';
 import { useAtStake } from '@/hooks/useGarage';
 import { useWords } from '@/i18n/Words';
-
-import { ConfirmCall } from '../ConfirmCall';
+import { ConfirmCall } from '@/screens/shared/ConfirmCall';
 
 const CALLABLES = { charger: 'saveCharger', station: 'saveStation' } as const;
 

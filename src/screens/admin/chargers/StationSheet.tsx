@@ -7,11 +7,11 @@ import { Txt } from '@/components/Txt';
 import { useCallable } from '@/hooks/useAction';
 import { useRequestIds } from '@/hooks/useBooking';
 import { useBuilding } from '@/hooks/useBuilding';
-import { useForm } from '@/hooks/useForm';
+import { closing, useForm } from '@/hooks/useForm';
 import { useWords } from '@/i18n/Words';
+import { FormSheet } from '@/screens/shared/FormSheet';
 
 import { StationFields } from './fields';
-import { FormSheet, closing } from './FormSheet';
 import { ServiceButton } from './ServiceButton';
 
 const schema = v.pick(requests.saveStation, ['name', 'location']);

@@ -5,12 +5,11 @@ import { requests } from '@domain/contract/requests';
 import { labelAfter, numberedLabels } from '@domain/text/labels';
 
 import { useBuilding } from '@/hooks/useBuilding';
-import { useForm } from '@/hooks/useForm';
+import { closing, useForm } from '@/hooks/useForm';
 import { useAddChargers } from '@/hooks/useGarage';
 import { useWords } from '@/i18n/Words';
 
 import { stationOptions } from './fields';
-import { closing } from './FormSheet';
 
 /** No station has this id, since ids hold no spaces. */
 export const NEW_STATION = 'new station';

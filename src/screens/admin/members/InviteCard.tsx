@@ -9,9 +9,8 @@ import { Txt } from '@/components/Txt';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useCodeSharing, useInviteCode } from '@/hooks/useInviteCode';
 import { useWords } from '@/i18n/Words';
+import { ConfirmCall } from '@/screens/shared/ConfirmCall';
 import { corner, space, themed } from '@/theme';
-
-import { ConfirmCall } from '../ConfirmCall';
 
 function Invitation({ code }: { code: string }) {
   const { t } = useWords();

@@ -8,9 +8,8 @@ import { Item } from '@/components/Item';
 import { ItemPanel } from '@/components/Panel';
 import { useUserId } from '@/hooks/useServices';
 import { useWords } from '@/i18n/Words';
+import { ConfirmCall } from '@/screens/shared/ConfirmCall';
 import { useNow } from '@/stores/clock';
-
-import { ConfirmCall } from '../ConfirmCall';
 
 /** What an administrator can do to a member. They themselves leave from Settings. */
 export function MemberActions({ member }: { member: Membership }) {

@@ -4,8 +4,8 @@ import { RULE_PRESETS, type RulePreset } from '@domain/rules/presets';
 
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
-import { ConfirmCall } from '@/screens/admin/ConfirmCall';
 import { PresetChoice } from '@/screens/admin/rules/PresetChoice';
+import { ConfirmCall } from '@/screens/shared/ConfirmCall';
 
 export function PresetSheet({ onClose }: { onClose(): void }) {
   const { t } = useWords();

@@ -6,9 +6,8 @@ import type { Reservation } from '@domain/model/reservations';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Input } from '@/components/Input';
 import { useCallable } from '@/hooks/useAction';
-import { useForm } from '@/hooks/useForm';
+import { closing, useForm } from '@/hooks/useForm';
 import { useWords } from '@/i18n/Words';
-import { showToast } from '@/stores/toast';
 
 /** Each is the name of its callable. */
 export type Remedy = 'cancelReservation' | 'endReservation' | 'excuseNoShow';
@@ -40,12 +39,8 @@ export function RemedySheet({ remedy, reservationId, name, onDone, onClose }: Re
   const form = useForm({
     schema: needsReason ? WITH_REASON : NO_FIELDS,
     initialValues: { reason: '' },
-    async onSubmit(fields) {
-      const outcome = await apply.run({ reservationId, ...fields });
-      if (!outcome.ok) return outcome;
-      onDone();
-      showToast(t(`schedule.${remedy}.done`));
-    },
+    onSubmit: (fields) =>
+      apply.run({ reservationId, ...fields }).then(closing(onDone, t(`schedule.${remedy}.done`))),
   });
 
   return (

@@ -7,12 +7,11 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Input } from '@/components/Input';
 import { useCallable } from '@/hooks/useAction';
 import { useBuilding } from '@/hooks/useBuilding';
-import { useForm } from '@/hooks/useForm';
+import { closing, useForm } from '@/hooks/useForm';
 import { LOCALE_TAGS } from '@/i18n/formats';
 import { useWords } from '@/i18n/Words';
-import { showToast } from '@/stores/toast';
 
-const SCHEMA = v.pick(requests.setEnergyPrice, ['pricePerKwh', 'currency']);
+const schema = v.pick(requests.setEnergyPrice, ['pricePerKwh', 'currency']);
 
 export function PriceSheet({ onClose }: { onClose(): void }) {
   const { t, language } = useWords();
@@ -20,17 +19,15 @@ export function PriceSheet({ onClose }: { onClose(): void }) {
   const [{ currencyCode }] = useLocales();
   const save = useCallable('setEnergyPrice');
   const form = useForm({
-    schema: SCHEMA,
+    schema,
     initialValues: {
       pricePerKwh:
         pricePerKwh?.toLocaleString(LOCALE_TAGS[language], { maximumFractionDigits: 10 }) ?? '',
       currency: currency ?? currencyCode ?? '',
     },
-    async onSubmit(price) {
-      const outcome = await save.run({ condoId, ...price });
-      if (!outcome.ok) return outcome;
-      onClose();
-      showToast(t(price.pricePerKwh === null ? 'reports.priceRemoved' : 'reports.priceSaved'));
+    onSubmit(price) {
+      const success = t(price.pricePerKwh === null ? 'reports.priceRemoved' : 'reports.priceSaved');
+      return save.run({ condoId, ...price }).then(closing(onClose, success));
     },
   });
 

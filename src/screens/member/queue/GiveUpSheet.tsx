@@ -1,6 +1,5 @@
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { useCallable } from '@/hooks/useAction';
 import { useWords } from '@/i18n/Words';
+import { ConfirmCall } from '@/screens/shared/ConfirmCall';
 
 interface GiveUpSheetProps {
   way: 'leaveQueue' | 'declineOffer';
@@ -11,15 +10,14 @@ interface GiveUpSheetProps {
 /** Either way the member loses their place, so both ask first. */
 export function GiveUpSheet({ way, entryId, onClose }: GiveUpSheetProps) {
   const { t } = useWords();
-  const action = useCallable(way);
   return (
-    <ConfirmSheet
+    <ConfirmCall
+      callable={way}
+      request={{ entryId }}
       title={t(`queue.${way}.question`)}
       consequence={t(`queue.${way}.consequence`)}
       confirmLabel={t(`queue.${way}.confirm`)}
       keepLabel={t(`queue.${way}.keep`)}
-      action={action}
-      onConfirm={() => action.run({ entryId }).then(({ ok }) => ok && onClose())}
       onClose={onClose}
     />
   );

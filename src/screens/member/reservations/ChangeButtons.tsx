@@ -3,35 +3,27 @@ import { useState } from 'react';
 import type { Reservation } from '@domain/model/reservations';
 
 import { Button, type ButtonProps } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Row } from '@/components/Layout';
-import { useCallable } from '@/hooks/useAction';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
+import { ConfirmCall } from '@/screens/shared/ConfirmCall';
 import { openEdit } from '@/stores/reserveSheet';
-import { showToast } from '@/stores/toast';
 import { SchemeContext, themed, useScheme } from '@/theme';
 
 function CancelSheet({ reservation, onClose }: { reservation: Reservation; onClose(): void }) {
   const { t, format } = useWords();
   const charger = useBuilding().chargerById.get(reservation.chargerId)?.label;
   const slot = format.slot(reservation);
-  const cancel = useCallable('cancelReservation');
-
-  async function confirm(): Promise<void> {
-    if (!(await cancel.run({ reservationId: reservation.id })).ok) return;
-    onClose();
-    showToast(t('reservations.cancel.done'));
-  }
 
   return (
-    <ConfirmSheet
+    <ConfirmCall
+      callable="cancelReservation"
+      request={{ reservationId: reservation.id }}
       title={t('reservations.cancel.title')}
       consequence={t('reservations.cancel.consequence', { charger, slot })}
       confirmLabel={t('reservations.cancel.confirm')}
       keepLabel={t('reservations.cancel.keep')}
-      action={cancel}
-      onConfirm={confirm}
+      success={t('reservations.cancel.done')}
       onClose={onClose}
     />
   );

@@ -1,5 +1,6 @@
 import { EnergySheet } from './EnergySheet';
 import { ExtendSheet } from './ExtendSheet';
+import { MoveSheet } from './MoveSheet';
 import type { DetailSheet, Placed } from './placed';
 import { ReportSheet } from './ReportSheet';
 
@@ -20,7 +21,8 @@ export function DetailSheets({ sheet, ...props }: DetailSheetsProps) {
     case 'reportOccupied':
       return <ReportSheet {...props} opensOn="occupied" />;
     case 'dispute':
+      return <ReportSheet {...props} opensOn="dispute" />;
     case 'move':
-      return <ReportSheet {...props} opensOn={sheet} />;
+      return <MoveSheet {...props} />;
   }
 }

@@ -4,20 +4,16 @@ import * as v from 'valibot';
 import { requests } from '@domain/contract/requests';
 import type { Reservation } from '@domain/model/reservations';
 
-import { Button } from '@/components/Button';
-import { FailureNote } from '@/components/FailureNote';
 import { Input } from '@/components/Input';
-import { Sheet } from '@/components/Sheet';
 import { Txt } from '@/components/Txt';
 import { useCallable } from '@/hooks/useAction';
 import { useBuilding } from '@/hooks/useBuilding';
-import { useForm } from '@/hooks/useForm';
+import { closing, useForm } from '@/hooks/useForm';
 import { useWords } from '@/i18n/Words';
+import { FormSheet } from '@/screens/shared/FormSheet';
 import { useNow } from '@/stores/clock';
-import { useOffline } from '@/stores/connection';
-import { showToast } from '@/stores/toast';
 
-const SCHEMA = v.pick(requests.checkOut, ['kWh']);
+const schema = v.pick(requests.checkOut, ['kWh']);
 
 interface EnergySheetProps {
   reservation: Reservation;
@@ -27,42 +23,29 @@ interface EnergySheetProps {
 /** Checks out of an active reservation, or records the kWh of a completed one. */
 export function EnergySheet({ reservation, onClose }: EnergySheetProps) {
   const { t, format } = useWords();
-  const isOffline = useOffline();
   const hasTimeLeft = useNow() < reservation.end;
   const charger = useBuilding().chargerById.get(reservation.chargerId)?.label;
   // The reservation turns completed a moment before the sheet closes.
   const [isLeaving] = useState(reservation.status === 'active');
   const checkOut = useCallable('checkOut');
   const form = useForm({
-    schema: SCHEMA,
+    schema,
     initialValues: { kWh: reservation.kWh === null ? '' : format.number(reservation.kWh, 2) },
-    async onSubmit({ kWh }) {
-      const outcome = await checkOut.run({ reservationId: reservation.id, kWh });
-      if (!outcome.ok) return outcome;
-      onClose();
-      showToast(t(isLeaving ? 'energy.checkedOut' : 'energy.saved'));
-    },
+    onSubmit: ({ kWh }) =>
+      checkOut
+        .run({ reservationId: reservation.id, kWh })
+        .then(closing(onClose, t(isLeaving ? 'energy.checkedOut' : 'energy.saved'))),
   });
 
   const editTitle = reservation.kWh === null ? 'energy.add' : 'energy.change';
   const time = format.time(reservation.end);
   return (
-    <Sheet
+    <FormSheet
       title={t(isLeaving ? 'reservations.checkOut' : editTitle)}
-      holdsTyping={form.dirty}
+      submitLabel={t(isLeaving ? 'energy.confirmCheckOut' : 'common.save')}
+      form={form}
+      disabled={!isLeaving && form.values.kWh.trim() === ''}
       onClose={onClose}
-      footer={
-        <>
-          <FailureNote failure={isOffline ? { reason: 'offline' } : form.failure} />
-          <Button
-            label={t(isLeaving ? 'energy.confirmCheckOut' : 'common.save')}
-            disabled={!isLeaving && form.values.kWh.trim() === ''}
-            pending={form.pending}
-            needsConnection
-            onPress={form.submit}
-          />
-        </>
-      }
     >
       <Txt>
         {isLeaving
@@ -81,6 +64,6 @@ export function EnergySheet({ reservation, onClose }: EnergySheetProps) {
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,9 +3,8 @@ import type { PropsWithChildren } from 'react';
 import { Button } from '@/components/Button';
 import { FailureNote } from '@/components/FailureNote';
 import { Sheet } from '@/components/Sheet';
-import type { Failure, Outcome } from '@/hooks/useAction';
+import type { Failure } from '@/hooks/useAction';
 import { useOffline } from '@/stores/connection';
-import { showToast } from '@/stores/toast';
 
 interface FormSheetProps {
   title: string;
@@ -13,6 +12,8 @@ interface FormSheetProps {
   form: { dirty: boolean; pending: boolean; failure: Failure | null; submit(): void };
   look?: 'primary' | 'danger';
   disabled?: boolean;
+  /** By default, any change to the form is worth a question before closing. */
+  holdsTyping?: boolean;
   onClose(): void;
 }
 
@@ -32,14 +33,5 @@ export function FormSheet(props: PropsWithChildren<FormSheetProps>) {
       />
     </>
   );
-  return <Sheet {...sheet} holdsTyping={form.dirty} footer={footer} />;
+  return <Sheet holdsTyping={form.dirty} {...sheet} footer={footer} />;
 }
-
-/** For `then`: says that it worked and closes the sheet, or leaves the failure to the form. */
-export const closing = (onClose: () => void, success: string) => (outcome: Outcome<unknown>) => {
-  if (outcome.ok) {
-    showToast(success);
-    onClose();
-  }
-  return outcome;
-};

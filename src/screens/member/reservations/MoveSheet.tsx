@@ -3,12 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { notBlocked } from '@domain/booking/checks';
 import { moveTargets } from '@domain/booking/turn';
 
+import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
 import { Emblem } from '@/components/Emblem';
 import { Item } from '@/components/Item';
 import { Row } from '@/components/Layout';
 import { Skeleton } from '@/components/Loaded';
 import { Divided } from '@/components/Panel';
+import { Sheet } from '@/components/Sheet';
 import { Tag } from '@/components/Tag';
 import { Txt } from '@/components/Txt';
 import { useBuilding, useStanding } from '@/hooks/useBuilding';
@@ -21,7 +23,7 @@ import type { Placed } from './placed';
 const MOST_SHOWN = 8;
 
 /** The chargers that the reservation can move to. Choosing one opens the scanner. */
-export function MoveChoices({ reservation, charger, onChosen }: Placed & { onChosen(): void }) {
+function MoveChoices({ reservation, charger, onChosen }: Placed & { onChosen(): void }) {
   const navigation = useNavigation();
   const { t, format } = useWords();
   const { chargers } = useBuilding();
@@ -64,5 +66,26 @@ export function MoveChoices({ reservation, charger, onChosen }: Placed & { onCho
         })}
       </Divided>
     </>
+  );
+}
+
+interface MoveSheetProps extends Placed {
+  /** It follows straight on a report, and says that this was sent. */
+  followsReport?: boolean;
+  onClose(): void;
+}
+
+export function MoveSheet({ reservation, charger, followsReport, onClose }: MoveSheetProps) {
+  const { t } = useWords();
+  const stay = t('trouble.stay', { charger: charger.label });
+  return (
+    <Sheet
+      title={t('trouble.moveTitle')}
+      onClose={onClose}
+      footer={<Button look="secondary" label={stay} onPress={onClose} />}
+    >
+      {followsReport && <Callout tone="green" icon="checkmark-circle" text={t('trouble.sent')} />}
+      <MoveChoices reservation={reservation} charger={charger} onChosen={onClose} />
+    </Sheet>
   );
 }

@@ -10,14 +10,15 @@ interface Question extends PropsWithChildren {
   title: string;
   consequence: string;
   confirmLabel: string;
+  keepLabel?: string;
   look?: 'danger' | 'primary';
 }
 
 interface ConfirmCallProps<N extends CallableName> extends Question {
   callable: N;
   request: RequestOf<N>;
-  /** What the toast says once it has worked. */
-  success: string;
+  /** What the toast says once it has worked, unless the screen says so itself. */
+  success?: string;
   /** Holds the answer back while the consequence is being worked out. */
   isPreparing?: boolean;
   onDone?: () => void;
@@ -34,7 +35,7 @@ export function ConfirmCall<N extends CallableName>(props: ConfirmCallProps<N>) 
   async function confirm(): Promise<void> {
     setAgreed(question);
     if (!(await action.run(request)).ok) return;
-    showToast(success);
+    if (success) showToast(success);
     onClose();
     onDone?.();
   }
