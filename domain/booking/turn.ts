@@ -10,7 +10,7 @@ import {
   withOverstay,
 } from './lifecycle';
 import type { SitedCharger } from '../model/building';
-import type { Span, Timing } from '../model/reservations';
+import type { Reservation, Span, Timing } from '../model/reservations';
 import { byStart, overlaps, type Interval } from '../time/intervals';
 import { HOUR, MINUTE, type Instant } from '../time/units';
 
@@ -65,4 +65,11 @@ export function moveTargets(
   const open = situations.filter(isOpen).map(({ charger }) => charger);
   const fits = ({ connector }: SitedCharger) => connector === from.connector;
   return [...open.filter(fits), ...open.filter((charger) => !fits(charger))];
+}
+
+/** Of a reservation that is over. */
+export function endingOf({ status, overstay, excused }: Reservation) {
+  if (status === 'cancelled') return 'cancelled';
+  if (status === 'no_show') return excused ? 'excused' : 'missed';
+  return overstay ? 'timedOut' : 'completed';
 }

@@ -10,3 +10,7 @@ export function labelAfter(label: string, steps: number): string {
 /** As in `Bay A1`, `Bay A2`, `Bay A3`. A single charger keeps its label as typed. */
 export const numberedLabels = (first: string, count: number): string[] =>
   count === 1 ? [first] : Array.from({ length: count }, (_, index) => labelAfter(first, index));
+
+/** The facts that are there, as in `Unit 4B · MRS6G70`. */
+export const listed = (...facts: (string | false | null | undefined)[]): string =>
+  facts.filter(Boolean).join(' · ');

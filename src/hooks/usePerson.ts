@@ -1,4 +1,5 @@
 import { DELETED_USER } from '@domain/model/people';
+import { listed } from '@domain/text/labels';
 
 import { useWords } from '@/i18n/Words';
 import * as own from '@/services/queries/own';
@@ -31,7 +32,7 @@ export function usePerson(userId: string | null): Person {
     return { name, unitAndPlate: '', isKnown: false };
   }
   const { name, unit, plate } = member;
-  const unitAndPlate = [unit && t('members.unit', { unit }), plate].filter(Boolean).join(' · ');
+  const unitAndPlate = listed(unit && t('members.unit', { unit }), plate);
   return { name, unitAndPlate, isKnown: true };
 }
 

@@ -1,4 +1,5 @@
 import type { Membership } from '@domain/model/people';
+import { listed } from '@domain/text/labels';
 
 import { Emblem } from '@/components/Emblem';
 import { Item } from '@/components/Item';
@@ -14,7 +15,7 @@ export function RequestSteps({ request }: { request: Membership }) {
       <Item
         lead={<Emblem icon="checkmark" />}
         title={t('waiting.sent')}
-        detail={[format.when(request.requestedAt), unit].filter(Boolean).join(' · ')}
+        detail={listed(format.when(request.requestedAt), unit)}
       />
       <Item
         lead={<Emblem icon="hourglass" tone="warning" />}

@@ -5,7 +5,7 @@ export const history = {
     cancelled: 'Cancelled',
     missed: 'No-show',
     excused: 'No-show, excused',
-    closedAutomatically: 'Closed automatically',
+    timedOut: 'Closed automatically',
     over: '{{duration}} over',
   },
   addKwh: 'Add kWh',

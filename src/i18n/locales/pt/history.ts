@@ -7,7 +7,7 @@ export const history: typeof english.history = {
     cancelled: 'Cancelada',
     missed: 'Falta',
     excused: 'Falta abonada',
-    closedAutomatically: 'Encerrada pelo sistema',
+    timedOut: 'Encerrada pelo sistema',
     over: '{{duration}} a mais',
   },
   addKwh: '+ kWh',

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { Membership } from '@domain/model/people';
-import { compareLabels } from '@domain/text/labels';
+import { groupMemberships } from '@domain/people/memberships';
+import { listed } from '@domain/text/labels';
 
 import { Button } from '@/components/Button';
 import { Emblem } from '@/components/Emblem';
@@ -13,6 +14,7 @@ import { ItemPanel } from '@/components/Panel';
 import { useMemberships } from '@/hooks/useAccount';
 import { useWords } from '@/i18n/Words';
 import { openMembership } from '@/screens/onboarding/openMembership';
+import { useNow } from '@/stores/clock';
 import { useSession } from '@/stores/session';
 
 import { LeaveSheet } from './LeaveSheet';
@@ -21,12 +23,16 @@ function MembershipItem({ membership, onLeave }: { membership: Membership; onLea
   const { condoId, condoName: name, role, unit } = membership;
   const { t } = useWords();
   const isOpen = useSession((session) => session.condoId === condoId);
-  const facts = [t(`common.role.${role}`), unit, t(isOpen ? 'profile.open' : 'profile.switch')];
+  const facts = listed(
+    t(`common.role.${role}`),
+    unit,
+    t(isOpen ? 'profile.open' : 'profile.switch'),
+  );
   return (
     <Item
       lead={<Emblem icon="business" tone={isOpen ? 'green' : 'neutral'} />}
       title={name}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={facts}
       onPress={isOpen ? undefined : () => openMembership(membership)}
       actions={
         <Button
@@ -44,6 +50,7 @@ function MembershipItem({ membership, onLeave }: { membership: Membership; onLea
 export function Condominiums({ withHouseRules }: { withHouseRules: boolean }) {
   const navigation = useNavigation();
   const { t } = useWords();
+  const now = useNow();
   const memberships = useMemberships();
   const [leaving, setLeaving] = useState<Membership | null>(null);
   return (
@@ -52,16 +59,9 @@ export function Condominiums({ withHouseRules }: { withHouseRules: boolean }) {
         <Loaded resource={memberships} panels={1}>
           {(all) => (
             <ItemPanel>
-              {all
-                .filter(({ status }) => status === 'approved')
-                .sort((a, b) => compareLabels(a.condoName, b.condoName))
-                .map((each) => (
-                  <MembershipItem
-                    key={each.id}
-                    membership={each}
-                    onLeave={() => setLeaving(each)}
-                  />
-                ))}
+              {groupMemberships(all, now).approved.map((each) => (
+                <MembershipItem key={each.id} membership={each} onLeave={() => setLeaving(each)} />
+              ))}
               {withHouseRules && (
                 <Item
                   lead={<Emblem icon="book" tone="neutral" />}

@@ -1,7 +1,7 @@
 import { EmptyView } from '@/components/EmptyView';
 import { useActivity } from '@/hooks/useOversight';
 import { useWords } from '@/i18n/Words';
-import { DayList } from '@/screens/admin/schedule/DayList';
+import { DatedList } from '@/screens/shared/DatedList';
 import { LIST_PADDING, Screen } from '@/screens/shared/Screen';
 
 import { ActivityItem } from './ActivityItem';
@@ -10,7 +10,7 @@ export function ActivityScreen() {
   const { t } = useWords();
   return (
     <Screen title={t('activity.title')} holdsList>
-      <DayList
+      <DatedList
         pages={useActivity()}
         timeOf={({ createdAt }) => createdAt}
         renderRow={(entry) => <ActivityItem entry={entry} />}

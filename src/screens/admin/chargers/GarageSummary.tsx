@@ -4,9 +4,9 @@ import { inService } from '@domain/booking/chargers';
 import type { ChargerNow } from '@domain/booking/grid';
 
 import { Button } from '@/components/Button';
-import { Figure, Figures } from '@/components/Figure';
+import { Figures } from '@/components/Figure';
+import { FigureTile } from '@/components/FigureTile';
 import { Column, Row } from '@/components/Layout';
-import { Panel } from '@/components/Panel';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
 import { space } from '@/theme';
@@ -20,19 +20,16 @@ export function GarageSummary({ states, onAdd }: { states: ChargerNow[]; onAdd()
   const working = chargers.filter(inService).length;
   const countOf = (...wanted: ChargerNow[]) =>
     String(states.filter((state) => wanted.includes(state)).length);
-  const figures = [
-    { label: t('chargers.inService'), value: `${working}/${chargers.length}` },
-    { label: t('chargers.free'), value: countOf('free') },
-    { label: t('common.chargerNow.inUse'), value: countOf('inUse', 'stillOccupied') },
-  ];
+
   return (
     <Column style={styles.summary}>
       <Figures>
-        {figures.map((figure) => (
-          <Panel key={figure.label} style={styles.tile}>
-            <Figure {...figure} />
-          </Panel>
-        ))}
+        <FigureTile label={t('chargers.inService')} value={`${working}/${chargers.length}`} />
+        <FigureTile label={t('chargers.free')} value={countOf('free')} />
+        <FigureTile
+          label={t('common.chargerNow.inUse')}
+          value={countOf('inUse', 'stillOccupied')}
+        />
       </Figures>
       <Row wrap>
         <Button
@@ -61,5 +58,4 @@ export function GarageSummary({ states, onAdd }: { states: ChargerNow[]; onAdd()
 const styles = StyleSheet.create({
   summary: { marginBottom: space[3] },
   button: { flexGrow: 1, flexShrink: 1 },
-  tile: { flexGrow: 1, minWidth: '30%', padding: space[3] },
 });

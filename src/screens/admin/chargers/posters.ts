@@ -1,15 +1,16 @@
-import escape from 'escape-html';
+import escapeHtml from 'escape-html';
 import { create } from 'qrcode';
 
 import type { SitedCharger } from '@domain/model/building';
 
 import { MARK_SVG } from '@/components/Mark';
 import type { useWords } from '@/i18n/Words';
+import { printedPage } from '@/screens/admin/printedPage';
 import { palettes } from '@/theme';
 
 type Words = ReturnType<typeof useWords>;
 
-export interface Poster {
+interface Poster {
   charger: SitedCharger;
   shortCode: string;
 }
@@ -56,23 +57,20 @@ function qrSvg(text: string): string {
 function pageFor({ charger, shortCode }: Poster, condoName: string, { t, format }: Words): string {
   const steps = [t('poster.book'), t('poster.checkIn'), t('poster.checkOut')];
   return `<section>
-    <header>${MARK_SVG}<div><b>${escape(condoName)}</b><p>${escape(t('poster.tagline'))}</p></div></header>
-    <h1 class="${charger.label.length > 16 ? 'long' : ''}">${escape(charger.label)}</h1>
-    <p>${escape(format.charger(charger))}</p>
+    <header>${MARK_SVG}<div><b>${escapeHtml(condoName)}</b><p>${escapeHtml(t('poster.tagline'))}</p></div></header>
+    <h1 class="${charger.label.length > 16 ? 'long' : ''}">${escapeHtml(charger.label)}</h1>
+    <p>${escapeHtml(format.charger(charger))}</p>
     ${qrSvg(shortCode)}
-    <div class="code">${escape(shortCode)}</div>
-    <ol>${steps.map((step) => `<li>${escape(step)}</li>`).join('')}</ol>
+    <div class="code">${escapeHtml(shortCode)}</div>
+    <ol>${steps.map((step) => `<li>${escapeHtml(step)}</li>`).join('')}</ol>
   </section>`;
 }
 
 /** One A4 page for each charger. */
 export const postersHtml = (posters: readonly Poster[], condoName: string, words: Words): string =>
-  `<!doctype html>
-  <html lang="${words.language}">
-    <head>
-      <meta charset="utf-8">
-      <title>${escape(words.t('poster.title', { name: condoName }))}</title>
-      <style>${STYLE}</style>
-    </head>
-    <body>${posters.map((poster) => pageFor(poster, condoName, words)).join('')}</body>
-  </html>`;
+  printedPage({
+    language: words.language,
+    title: words.t('poster.title', { name: condoName }),
+    style: STYLE,
+    body: posters.map((poster) => pageFor(poster, condoName, words)).join(''),
+  });

@@ -1,4 +1,5 @@
 import type { Membership } from '@domain/model/people';
+import { listed } from '@domain/text/labels';
 
 import { Emblem } from '@/components/Emblem';
 import { useWords } from '@/i18n/Words';
@@ -11,7 +12,7 @@ export function usePersonLines(person: Membership) {
   const ageOrPlate = useClock((now) =>
     person.status === 'pending' ? format.ago(person.requestedAt, now) : person.plate,
   );
-  const facts = [unit && t('members.unit', { unit }), ageOrPlate].filter(Boolean).join(' · ');
+  const facts = listed(unit && t('members.unit', { unit }), ageOrPlate);
   return {
     lead: <Emblem initialsOf={name} tone={emailConfirmed ? 'green' : 'warning'} />,
     title: name,

@@ -17,7 +17,7 @@ import { TabScreen, useTabPadding } from '@/screens/shared/TabScreen';
 import { space, usePalette } from '@/theme';
 
 import { DemandPanel } from './DemandPanel';
-import { FigureTiles } from './FigureTiles';
+import { KeyFigures } from './KeyFigures';
 import { NeedsYou } from './NeedsYou';
 import { NoShowPanel } from './NoShowPanel';
 import { OccupancyRow } from './OccupancyRow';
@@ -79,7 +79,7 @@ export function OverviewScreen() {
 
   const header = (
     <>
-      {!setUp.isNew && <FigureTiles />}
+      {!setUp.isNew && <KeyFigures />}
       <NeedsYou reassures={!setUp.isNew} />
       {setUp.isNew && <SetUpChecklist done={setUp.done} />}
     </>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { QueueEntry } from '@domain/model/reservations';
+import { listed } from '@domain/text/labels';
 
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
@@ -23,16 +24,16 @@ function EntryItem({ entry, onLeave }: { entry: QueueEntry; onLeave?: () => void
   const { t, format } = useWords();
   const person = usePerson(userId);
   const place = position === null ? t('overview.hasOffer') : t('overview.place', { position });
-  const wish = [
+  const wish = listed(
     format.duration(entry.durationMin),
     connector && t(`common.connector.${connector}`),
-  ];
+  );
   const deadline = t('overview.latestStart', { when: format.when(entry.latestStart) });
   return (
     <Item
       lead={<PersonEmblem person={person} />}
       title={person.name}
-      detail={`${wish.filter(Boolean).join(' · ')}\n${deadline}`}
+      detail={`${wish}\n${deadline}`}
       trail={<Tag label={place} tone={position === null ? 'warning' : 'neutral'} />}
       spokenTrail={place}
       onPress={() => {

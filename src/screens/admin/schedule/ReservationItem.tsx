@@ -1,5 +1,4 @@
 import { memo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { asDue } from '@domain/booking/lifecycle';
 import type { Reservation } from '@domain/model/reservations';
@@ -10,14 +9,12 @@ import { Tag } from '@/components/Tag';
 import { useBuilding } from '@/hooks/useBuilding';
 import { usePerson } from '@/hooks/usePerson';
 import { useWords } from '@/i18n/Words';
+import { useIsRoomy } from '@/screens/shared/useIsRoomy';
 import { useNow } from '@/stores/clock';
 
 import { PersonEmblem } from './PersonEmblem';
 import { ReservationSheet } from './ReservationSheet';
 import { tagOf } from './tagOf';
-
-/** Below it, the emblem gives its room to the text. */
-const ROOMY_WIDTH = 375;
 
 interface ReservationItemProps {
   reservation: Reservation;
@@ -29,14 +26,13 @@ interface ReservationItemProps {
 export const ReservationItem = memo(function ReservationItem(props: ReservationItemProps) {
   const { showsMember = false } = props;
   const { t, format } = useWords();
-  const { width, fontScale } = useWindowDimensions();
   const now = useNow();
   const reservation = asDue(props.reservation, now);
   const charger = useBuilding().chargerById.get(reservation.chargerId)?.label;
   const person = usePerson(reservation.userId);
   const [isOpen, setOpen] = useState(false);
 
-  const isRoomy = width / fontScale >= ROOMY_WIDTH;
+  const isRoomy = useIsRoomy();
   const tag = tagOf(reservation, now, t);
   const slot = format.slot(reservation);
   const place = [charger, person.unitAndPlate].filter(Boolean).join(isRoomy ? ' · ' : '\n');

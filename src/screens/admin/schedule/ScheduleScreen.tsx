@@ -6,9 +6,9 @@ import { EmptyView } from '@/components/EmptyView';
 import { useSchedule, type ScheduleFilter } from '@/hooks/useSchedule';
 import { useWords } from '@/i18n/Words';
 import type { AdminTabParams } from '@/navigation/routes';
+import { DatedList } from '@/screens/shared/DatedList';
 import { TabScreen, useTabPadding } from '@/screens/shared/TabScreen';
 
-import { DayList } from './DayList';
 import { ReservationItem } from './ReservationItem';
 import { ScheduleFilters } from './ScheduleFilters';
 
@@ -44,7 +44,7 @@ export function ScheduleScreen() {
 
   return (
     <TabScreen title={t('schedule.title')} holdsList>
-      <DayList
+      <DatedList
         pages={reservations}
         timeOf={({ start }) => start}
         renderRow={(reservation) => <ReservationItem reservation={reservation} showsMember />}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { MemberUsage, UnitUsage } from '@domain/reports/usage';
+import { listed } from '@domain/text/labels';
 
 import { Row } from '@/components/Layout';
 import { Meter } from '@/components/Meter';
@@ -10,9 +11,6 @@ import { space } from '@/theme';
 
 import type { Price } from './price';
 import { useEstimateNote } from './useEstimateNote';
-
-const listed = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
 
 interface UsageRowProps {
   usage: UnitUsage | MemberUsage;

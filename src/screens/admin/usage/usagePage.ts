@@ -6,6 +6,7 @@ import type { Language } from '@domain/model/people';
 import type { Usage, UsageReport } from '@domain/reports/usage';
 
 import { LOCALE_TAGS } from '@/i18n/formats';
+import { printedPage } from '@/screens/admin/printedPage';
 import { palettes } from '@/theme/tokens';
 
 import { priceOf } from './price';
@@ -81,21 +82,13 @@ export function usagePage({ report, condo, monthName, printedAt, language, t }: 
     ...(price ? [t('reports.aboutPrice', { rate: price.rate })] : []),
     t('reports.printedAt', { moment: printedAt }),
   ];
-  return `<!doctype html>
-    <html lang="${locale}">
-      <head>
-        <meta charset="utf-8">
-        ${each('title', [`${t('reports.title')} · ${condo.name} · ${monthName}`])}
-        <style>${STYLE}</style>
-      </head>
-      <body>
-        <header>
-          ${each('b', [`${t('common.appName')} · ${t('reports.title')}`])}
-          ${each('h1', [monthName])}
-          ${each('p', [`${condo.name} · ${condo.city}`])}
-        </header>
-        ${GROUPINGS.map(table).join('')}
-        <footer>${each('p', notes)}</footer>
-      </body>
-    </html>`;
+  const body = `<header>
+      ${each('b', [`${t('common.appName')} · ${t('reports.title')}`])}
+      ${each('h1', [monthName])}
+      ${each('p', [`${condo.name} · ${condo.city}`])}
+    </header>
+    ${GROUPINGS.map(table).join('')}
+    <footer>${each('p', notes)}</footer>`;
+  const title = `${t('reports.title')} · ${condo.name} · ${monthName}`;
+  return printedPage({ language, title, style: STYLE, body });
 }

@@ -3,7 +3,9 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { stayOf } from '@domain/booking/lifecycle';
+import { endingOf } from '@domain/booking/turn';
 import type { Reservation } from '@domain/model/reservations';
+import { listed } from '@domain/text/labels';
 
 import { Button } from '@/components/Button';
 import { Emblem } from '@/components/Emblem';
@@ -21,15 +23,14 @@ const FLAGS = {
   cancelled: { icon: 'remove-circle-outline', tone: 'neutral' },
   missed: { icon: 'close', tone: 'danger' },
   excused: { icon: 'close', tone: 'neutral' },
-  closedAutomatically: { icon: 'flash', tone: 'warning' },
+  timedOut: { icon: 'flash', tone: 'warning' },
   over: { icon: 'flash', tone: 'warning' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
 
-function flagOf({ status, excused, overstay, overstayMin }: Reservation) {
-  if (status === 'cancelled') return 'cancelled';
-  if (status === 'no_show') return excused ? 'excused' : 'missed';
-  if (overstay) return 'closedAutomatically';
-  return overstayMin > 0 ? 'over' : null;
+function flagOf(reservation: Reservation) {
+  const ending = endingOf(reservation);
+  if (ending !== 'completed') return ending;
+  return reservation.overstayMin > 0 ? 'over' : null;
 }
 
 interface PastItemProps {
@@ -56,7 +57,7 @@ export const PastItem = memo(function PastItem(props: PastItemProps) {
     <Item
       lead={<Emblem {...(flag ? FLAGS[flag] : { icon: 'flash' })} />}
       title={when}
-      detail={[charger?.label, kWh !== null && format.kWh(kWh)].filter(Boolean).join(' · ')}
+      detail={listed(charger?.label, kWh !== null && format.kWh(kWh))}
       spokenTrail={flagText ?? t(`common.status.${status}`)}
       onPress={() => navigation.navigate('Reservation', { reservationId: id })}
       actions={

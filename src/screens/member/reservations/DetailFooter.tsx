@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { checkInOpensAt, isLive } from '@domain/booking/lifecycle';
 import { phaseOf } from '@domain/booking/turn';
+import { isCountedNoShow } from '@domain/reports/noShows';
 
 import { Button, type ButtonProps } from '@/components/Button';
 import { Row } from '@/components/Layout';
@@ -49,7 +50,7 @@ function LiveFooter({ reservation, onOpen }: DetailProps) {
 }
 
 function EndedFooter({ reservation, onOpen }: DetailProps) {
-  const { status, kWh, excused } = reservation;
+  const { status, kWh } = reservation;
   const { t } = useWords();
   const bookAgain = useBookAgain();
   const isDisputed = useOpenReports(reservation).some(({ kind }) => kind === 'dispute');
@@ -61,7 +62,7 @@ function EndedFooter({ reservation, onOpen }: DetailProps) {
           onPress={() => onOpen('energy')}
         />
       )}
-      {status === 'no_show' && !excused && !isDisputed && (
+      {isCountedNoShow(reservation) && !isDisputed && (
         <Side label={t('trouble.dispute')} onPress={() => onOpen('dispute')} />
       )}
       <Main label={t('reservation.bookAgain')} onPress={() => bookAgain(reservation)} />

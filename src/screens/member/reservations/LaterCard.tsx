@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { minutesOf } from '@domain/time/intervals';
 import { daysTouched } from '@domain/time/zone';
@@ -12,6 +12,7 @@ import { Tag } from '@/components/Tag';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
 import { RESERVATION_TONES } from '@/screens/shared/statusTones';
+import { useIsRoomy } from '@/screens/shared/useIsRoomy';
 import { space } from '@/theme';
 
 import { ChangeButtons } from './ChangeButtons';
@@ -20,8 +21,7 @@ import type { Placed } from './placed';
 export function LaterCard({ reservation, charger }: Placed) {
   const navigation = useNavigation();
   const { t, format, timeZone } = useWords();
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoom = width / fontScale >= 375;
+  const isRoomy = useIsRoomy();
   const duration = format.duration(minutesOf(reservation));
   const day = format.date(reservation.end, 'weekday');
   const isOvernight = daysTouched(reservation, timeZone).length > 1;
@@ -31,7 +31,7 @@ export function LaterCard({ reservation, charger }: Placed) {
         lead={<Emblem icon="flash" />}
         title={`${format.when(reservation.start)} – ${format.time(reservation.end)}`}
         detail={`${charger.label} · ${charger.station.location}`}
-        trail={hasRoom && <Tag label={t('common.status.booked')} tone={RESERVATION_TONES.booked} />}
+        trail={isRoomy && <Tag label={t('common.status.booked')} tone={RESERVATION_TONES.booked} />}
         onPress={() => navigation.navigate('Reservation', { reservationId: reservation.id })}
       />
       <Row wrap style={styles.foot}>

@@ -1,4 +1,5 @@
 import { canMove } from '@domain/booking/turn';
+import { listed } from '@domain/text/labels';
 
 import { Callout } from '@/components/Callout';
 import { useBuilding } from '@/hooks/useBuilding';
@@ -22,11 +23,11 @@ export function OpenReports({ reservation, onOpen }: DetailProps) {
       text={
         kind === 'dispute'
           ? t('trouble.disputeOpenHint')
-          : [
+          : listed(
               chargerById.get(chargerId)?.label,
               t(`trouble.kinds.${kind}`),
               format.when(createdAt),
-            ].join(' · ')
+            )
       }
       action={isMovable && chargerId === reservation.chargerId ? move : undefined}
     />

@@ -1,3 +1,5 @@
+import { stayOf } from '@domain/booking/lifecycle';
+import { endingOf } from '@domain/booking/turn';
 import type { Reservation } from '@domain/model/reservations';
 import { minutesOf } from '@domain/time/intervals';
 
@@ -16,18 +18,12 @@ const LOOKS = {
   excused: { icon: 'shield-checkmark', tone: 'green' },
 } as const;
 
-function outcomeOf({ status, overstay, excused }: Reservation): keyof typeof LOOKS {
-  if (status === 'cancelled') return 'cancelled';
-  if (status === 'no_show') return excused ? 'excused' : 'missed';
-  return overstay ? 'timedOut' : 'completed';
-}
-
 /** How a reservation ended, and why. */
 export function Outcome({ reservation }: { reservation: Reservation }) {
-  const { checkInAt, checkOutAt, kWh, endedBy, cancelReason } = reservation;
+  const { kWh, endedBy, cancelReason } = reservation;
   const { t, format } = useWords();
-  const outcome = outcomeOf(reservation);
-  const stay = checkInAt && checkOutAt ? { start: checkInAt, end: checkOutAt } : null;
+  const outcome = endingOf(reservation);
+  const stay = stayOf(reservation);
 
   function explanation(): string {
     if (outcome === 'completed') return format.slot(stay ?? reservation);

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { isLive, lapsesAt } from '@domain/booking/lifecycle';
 import type { Reservation } from '@domain/model/reservations';
+import { isCountedNoShow } from '@domain/reports/noShows';
 
 import { Button } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
@@ -71,7 +72,7 @@ function Detail(params: RouteParams['Reservation']) {
   }
 
   const parts = { reservation, charger, onOpen: setSheet };
-  const countsAgainst = reservation.status === 'no_show' && !reservation.excused;
+  const countsAgainst = isCountedNoShow(reservation);
   return (
     <Screen
       title={t('reservation.title')}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { WISH_PRESETS } from '@domain/booking/wishes';
+import { listed } from '@domain/text/labels';
 
 import { Row } from '@/components/Layout';
 import { Shortcut } from '@/components/Shortcut';
@@ -22,10 +23,10 @@ export function WishForm({ draft }: { draft: WishDraft }) {
   const [isOpen, setOpen] = useState(
     width / fontScale >= ROOMY.width && height / fontScale >= ROOMY.height,
   );
-  const summary = [
+  const summary = listed(
     format.duration(wish.durationMin),
     wish.connector && t(`common.connector.${wish.connector}`),
-  ];
+  );
   return (
     <>
       <Switcher
@@ -56,7 +57,7 @@ export function WishForm({ draft }: { draft: WishDraft }) {
         <Shortcut
           icon="options-outline"
           label={t('smart.adjust')}
-          hint={summary.filter(Boolean).join(' · ')}
+          hint={summary}
           onPress={() => setOpen(true)}
         />
       )}

@@ -12,34 +12,36 @@ import type { Pages } from '@/hooks/usePages';
 import { useWords } from '@/i18n/Words';
 import { space } from '@/theme';
 
-interface DayListProps<T> {
+interface DatedListProps<T> {
   pages: Pages<T>;
   /** The time that the rows are ordered by. */
   timeOf(row: T): Instant;
+  by?: 'day' | 'month';
   renderRow(row: T): ReactElement;
   header?: ReactElement;
   empty: ReactElement;
   padding: StyleProp<ViewStyle>;
 }
 
-/** A paged list with a panel for each day. */
-export function DayList<T extends { id: string }>(props: DayListProps<T>) {
-  const { pages, timeOf, renderRow } = props;
+/** A paged list with a panel for each day or month. */
+export function DatedList<T extends { id: string }>(props: DatedListProps<T>) {
+  const { pages, timeOf, by = 'day', renderRow } = props;
   const { format, timeZone } = useWords();
   const list = useRef<FlatList<T>>(null);
   useScrollToTop(list);
   const days = pages.data?.map((row) => dayOf(timeOf(row), timeZone)) ?? [];
+  const periods = by === 'day' ? days : days.map((day) => day.slice(0, 7));
 
   function renderItem({ item, index }: { item: T; index: number }) {
-    const isFirst = days[index] !== days[index - 1];
+    const isFirst = periods[index] !== periods[index - 1];
     return (
       <>
         {isFirst && (
-          <Txt kind="overline" role="heading" aria-level={2} style={styles.day}>
-            {format.nearDate(timeOf(item))}
+          <Txt kind="overline" role="heading" aria-level={2} style={styles.period}>
+            {by === 'day' ? format.nearDate(timeOf(item)) : format.date(timeOf(item), 'month')}
           </Txt>
         )}
-        <PanelSlice isFirst={isFirst} isLast={days[index] !== days[index + 1]}>
+        <PanelSlice isFirst={isFirst} isLast={periods[index] !== periods[index + 1]}>
           {renderRow(item)}
         </PanelSlice>
       </>
@@ -56,11 +58,9 @@ export function DayList<T extends { id: string }>(props: DayListProps<T>) {
       onEndReached={pages.showMore}
       windowSize={5}
       tabIndex={0}
-      // A row's sheet is a child of this list, which would otherwise swallow its first tap.
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={props.padding}
     />
   );
 }
 
-const styles = StyleSheet.create({ day: { marginTop: space[4], marginBottom: space[2] } });
+const styles = StyleSheet.create({ period: { marginTop: space[4], marginBottom: space[2] } });
