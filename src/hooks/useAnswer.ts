@@ -9,7 +9,7 @@ import { failureOf, type Failure } from './useAction';
 import type { Resource } from './useLive';
 import { useServices } from './useServices';
 
-export interface Answer<T> extends Resource<T> {
+interface Answer<T> extends Resource<T> {
   failure: Failure | null;
 }
 

@@ -4,10 +4,11 @@ import type { Selection } from '@domain/booking/fixes';
 import type { Reservation } from '@domain/model/reservations';
 import { minutesOf } from '@domain/time/intervals';
 
-import { confirmByTouch, newId } from '@/services/device';
+import { confirmByTouch } from '@/services/device';
 
 import { useAction } from './useAction';
 import { useBuilding } from './useBuilding';
+import { useRequestIds } from './useRequestIds';
 import { useMyReservations } from './useReservations';
 import { useServices } from './useServices';
 
@@ -20,12 +21,6 @@ interface BookingOptions {
 
 const keyOf = ({ chargerId, start, durationMin }: Selection) =>
   `${chargerId} ${start} ${durationMin}`;
-
-/** Gives the same request id for the same inputs, so that a retry is recognised as one. */
-export function useRequestIds(): (inputs: string) => string {
-  const ids = useRef<Record<string, string>>({});
-  return (inputs) => (ids.current[inputs] ??= newId());
-}
 
 /** Books a selection, or moves the reservation being edited to it. */
 export function useBooking({ source = 'manual', editing, onBooked }: BookingOptions) {

@@ -7,9 +7,9 @@ import * as oversight from '@/services/queries/oversight';
 import { useNow } from '@/stores/clock';
 
 import { useAction } from './useAction';
-import { useRequestIds } from './useBooking';
 import { useBuilding } from './useBuilding';
 import { useLiveDocument, useLiveList, type Live } from './useLive';
+import { useRequestIds } from './useRequestIds';
 import { useServices } from './useServices';
 
 export const useChargerCode = (chargerId: string) => useLiveDocument(garage.chargerCode(chargerId));
@@ -19,9 +19,6 @@ export function useChargerCodes(chargerId?: string) {
   const { condo } = useBuilding();
   return useLiveList(chargerId ? garage.chargerCode(chargerId) : garage.chargerCodes(condo.id));
 }
-
-export const useHasReservations = (): boolean =>
-  Boolean(useLiveDocument(garage.anyReservation(useBuilding().condo.id)).data);
 
 /** The reservations that would be cancelled if these chargers went out of service. */
 export function useAtStake(chargerIds: readonly string[]): Live<Reservation[]> {

@@ -27,11 +27,6 @@ export const useMember = (userId: string) =>
 export const useMemberRecord = (userId: string) =>
   usePages(own.history(useBuilding().condo.id, userId, RESERVATION_STATUSES));
 
-export function useIsOnlyMember(): boolean {
-  const everyone = roster.membersWith(useBuilding().condo.id, 'approved');
-  return useLiveList({ ...everyone, limit: 2 }).data?.length === 1;
-}
-
 /** By user, the end of each block that is still running. */
 export function useBlocks(): ReadonlyMap<string, Instant> {
   const blocks = useLiveList(roster.blocks(useBuilding().condo.id)).data;

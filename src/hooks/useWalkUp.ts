@@ -5,8 +5,8 @@ import type { Instant } from '@domain/time/units';
 import { confirmByTouch } from '@/services/device';
 
 import { useAction } from './useAction';
-import { useRequestIds } from './useBooking';
 import { useBuilding } from './useBuilding';
+import { useRequestIds } from './useRequestIds';
 import { useMyReservations } from './useReservations';
 import { useServices } from './useServices';
 

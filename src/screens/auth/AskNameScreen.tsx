@@ -4,13 +4,12 @@ import { requests } from '@domain/contract/requests';
 
 import { Button } from '@/components/Button';
 import { useForm } from '@/hooks/useForm';
-import { useNewProfile } from '@/hooks/useSignIn';
 import { useSignOut } from '@/hooks/useSignOut';
+import { useNewProfile } from '@/hooks/useSignUp';
 import { useWords } from '@/i18n/Words';
+import { NameInput } from '@/screens/shared/AccountInputs';
 import { FormScreen } from '@/screens/shared/FormScreen';
 import { Launch } from '@/screens/shared/Launch';
-
-import { NameInput } from './AccountInputs';
 
 const schema = v.pick(requests.ensureProfile, ['name']);
 

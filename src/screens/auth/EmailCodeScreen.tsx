@@ -9,10 +9,10 @@ import { useCodeSending, useCodeSignIn } from '@/hooks/useEmailCode';
 import { useForm } from '@/hooks/useForm';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
+import { EmailInput, NewPasswordInput } from '@/screens/shared/AccountInputs';
 import { FormScreen } from '@/screens/shared/FormScreen';
 import { showToast } from '@/stores/toast';
 
-import { EmailInput, NewPasswordInput } from './AccountInputs';
 import { CodeStep } from './CodeStep';
 import { PasswordRemoved } from './PasswordRemoved';
 

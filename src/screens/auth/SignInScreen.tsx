@@ -7,9 +7,9 @@ import { useForm } from '@/hooks/useForm';
 import { credentials, useSignIn } from '@/hooks/useSignIn';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
+import { EmailInput } from '@/screens/shared/AccountInputs';
 import { FormScreen } from '@/screens/shared/FormScreen';
 
-import { EmailInput } from './AccountInputs';
 import { OtherWays } from './OtherWays';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {

@@ -2,12 +2,12 @@ import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useForm } from '@/hooks/useForm';
-import { newAccount, useSignUp } from '@/hooks/useSignIn';
+import { newAccount, useSignUp } from '@/hooks/useSignUp';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
+import { EmailInput, NameInput, NewPasswordInput } from '@/screens/shared/AccountInputs';
 import { FormScreen } from '@/screens/shared/FormScreen';
 
-import { EmailInput, NameInput, NewPasswordInput } from './AccountInputs';
 import { OtherWays } from './OtherWays';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {

@@ -13,8 +13,7 @@ import { useAwaitedMembership } from '@/hooks/useMembership';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
 import { FormScreen } from '@/screens/shared/FormScreen';
-
-import { openMembership } from './openMembership';
+import { openMembership } from '@/screens/shared/openMembership';
 
 function JoinForm({ navigation, route }: ScreenProps<'Join'>) {
   const { t } = useWords();

@@ -8,9 +8,9 @@ import { Emblem } from '@/components/Emblem';
 import { Icon } from '@/components/Icon';
 import { Item } from '@/components/Item';
 import { useWords } from '@/i18n/Words';
+import { openMembership } from '@/screens/shared/openMembership';
 import { useSession } from '@/stores/session';
 
-import { openMembership } from './openMembership';
 import { useAskAgain } from './useAskAgain';
 import { WithdrawSheet } from './WithdrawSheet';
 

@@ -3,17 +3,17 @@ import * as v from 'valibot';
 import { requests } from '@domain/contract/requests';
 
 import { useCallable } from '@/hooks/useAction';
-import { useRequestIds } from '@/hooks/useBooking';
 import { useForm } from '@/hooks/useForm';
 import { useAwaitedMembership } from '@/hooks/useMembership';
+import { useRequestIds } from '@/hooks/useRequestIds';
 import { usePhoneZone } from '@/i18n/locale';
 import { useWords } from '@/i18n/Words';
 import { FormScreen } from '@/screens/shared/FormScreen';
+import { openMembership } from '@/screens/shared/openMembership';
 import { useDiscardGuard } from '@/screens/shared/useDiscardGuard';
 import { showToast } from '@/stores/toast';
 
 import { CondominiumFields, type CondominiumDetails } from './CondominiumFields';
-import { openMembership } from './openMembership';
 
 const schema = v.omit(requests.registerCondominium, ['requestId']);
 

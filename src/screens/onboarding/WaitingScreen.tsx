@@ -10,11 +10,11 @@ import { NotLoaded } from '@/components/Loaded';
 import { useMembership } from '@/hooks/useMembership';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
+import { openMembership } from '@/screens/shared/openMembership';
 import { Screen } from '@/screens/shared/Screen';
 import { showToast } from '@/stores/toast';
 import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
-import { openMembership } from './openMembership';
 import { RequestSteps } from './RequestSteps';
 import { useAskAgain } from './useAskAgain';
 import { WithdrawSheet } from './WithdrawSheet';

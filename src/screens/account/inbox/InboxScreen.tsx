@@ -7,10 +7,10 @@ import { useMarkAllRead, useNotices } from '@/hooks/useNotices';
 import { useUnreadCount } from '@/hooks/useUnreadCount';
 import { useWords } from '@/i18n/Words';
 import { useOpenNotice } from '@/navigation/useOpenNotice';
+import { PermissionBanner } from '@/screens/account/PermissionBanner';
 import { DatedList } from '@/screens/shared/DatedList';
 import { LIST_PADDING, Screen } from '@/screens/shared/Screen';
 
-import { PermissionBanner } from '../PermissionBanner';
 import { NoticeRow } from './NoticeRow';
 
 function NoNotices() {

@@ -9,7 +9,7 @@ import { Input } from '@/components/Input';
 import { closing, useForm } from '@/hooks/useForm';
 import { useUpdateProfile } from '@/hooks/useProfileChanges';
 import { useWords } from '@/i18n/Words';
-import { NameInput } from '@/screens/auth/AccountInputs';
+import { NameInput } from '@/screens/shared/AccountInputs';
 import { FormSheet } from '@/screens/shared/FormSheet';
 
 const schema = v.object({ name, plate });

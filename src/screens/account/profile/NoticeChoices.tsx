@@ -10,9 +10,8 @@ import { Txt } from '@/components/Txt';
 import { useAnnounce } from '@/hooks/useAction';
 import { useUpdateProfile } from '@/hooks/useProfileChanges';
 import { useWords } from '@/i18n/Words';
+import { PermissionBanner } from '@/screens/account/PermissionBanner';
 import { useOffline } from '@/stores/connection';
-
-import { PermissionBanner } from '../PermissionBanner';
 
 const NAMES = ['reminders', 'queue', 'opportunities', 'building', 'email'] as const;
 

@@ -5,11 +5,12 @@ import { Txt } from '@/components/Txt';
 import { useProfile } from '@/hooks/useAccount';
 import { useWords } from '@/i18n/Words';
 
-import { AccountActions } from './AccountActions';
 import { Condominiums } from './Condominiums';
+import { DeleteAccountButton } from './DeleteAccountButton';
 import { Identity } from './Identity';
 import { NoticeChoices } from './NoticeChoices';
 import { Preferences } from './Preferences';
+import { SignOutButton } from './SignOutButton';
 
 /** Needs no open condominium. No screen is shown until the person's document has loaded. */
 export function Profile({ withHouseRules = false }) {
@@ -23,7 +24,8 @@ export function Profile({ withHouseRules = false }) {
       <NoticeChoices user={user} />
       <Preferences />
       <Column gap={2}>
-        <AccountActions />
+        <SignOutButton />
+        <DeleteAccountButton />
         <Txt kind="small" centred>
           {t('profile.version', { version: Constants.expoConfig?.version })}
         </Txt>

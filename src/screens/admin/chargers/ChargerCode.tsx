@@ -3,15 +3,12 @@ import QRCode from 'react-native-qrcode-svg';
 
 import type { Charger } from '@domain/model/building';
 
-import { Button } from '@/components/Button';
 import { Column } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
 import { Txt } from '@/components/Txt';
 import { useChargerCode } from '@/hooks/useGarage';
 import { useWords } from '@/i18n/Words';
 import { corner, space, themed, usePalette } from '@/theme';
-
-import { usePosters } from './usePosters';
 
 export function ChargerCode({ charger: { id, label } }: { charger: Charger }) {
   const { t } = useWords();
@@ -46,14 +43,6 @@ export function ChargerCode({ charger: { id, label } }: { charger: Charger }) {
         )
       }
     </Loaded>
-  );
-}
-
-export function PosterButton({ chargerId }: { chargerId: string }) {
-  const { t } = useWords();
-  const { print, pending } = usePosters(chargerId);
-  return (
-    <Button icon="print-outline" label={t('charger.print')} pending={pending} onPress={print} />
   );
 }
 

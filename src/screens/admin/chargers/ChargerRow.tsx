@@ -16,7 +16,8 @@ import { useWords } from '@/i18n/Words';
 import { CHARGER_TONES } from '@/screens/shared/statusTones';
 import { space } from '@/theme';
 
-import { ChargerCode, PosterButton } from './ChargerCode';
+import { ChargerCode } from './ChargerCode';
+import { PosterButton } from './PosterButton';
 
 interface ChargerRowProps {
   charger: SitedCharger;

@@ -16,11 +16,11 @@ import type { ScreenProps } from '@/navigation/routes';
 import { ConfirmCall } from '@/screens/shared/ConfirmCall';
 import { Screen } from '@/screens/shared/Screen';
 
-import { ChargerCode, PosterButton } from './ChargerCode';
+import { ChargerCode } from './ChargerCode';
 import { Closures } from './Closures';
 import { EditChargerSheet } from './EditChargerSheet';
-import { ServiceButton } from './ServiceButton';
-import { StationServiceButton } from './StationSheet';
+import { PosterButton } from './PosterButton';
+import { ServiceButton, StationServiceButton } from './ServiceButton';
 
 function CodePanel({ charger }: { charger: SitedCharger }) {
   const { id: chargerId, condoId, label } = charger;

@@ -15,17 +15,16 @@ import { Column, Row } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
 import { Divided } from '@/components/Panel';
 import { useCallable, type Failure } from '@/hooks/useAction';
-import { useRequestIds } from '@/hooks/useBooking';
 import { closing, useForm } from '@/hooks/useForm';
 import { useAtStake } from '@/hooks/useGarage';
 import { usePerson } from '@/hooks/usePerson';
+import { useRequestIds } from '@/hooks/useRequestIds';
 import { useWords } from '@/i18n/Words';
+import { PersonEmblem } from '@/screens/admin/PersonEmblem';
 import { FormSheet } from '@/screens/shared/FormSheet';
 import { MomentInput } from '@/screens/shared/MomentInput';
 import { ZoneNote } from '@/screens/shared/StandingNotes';
 import { useNow } from '@/stores/clock';
-
-import { PersonEmblem } from '../schedule/PersonEmblem';
 
 const schema = v.pick(requests.closeCharger, ['start', 'end', 'reason']);
 const USUAL_MINUTES = 240;

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
 import type { RequestOf } from '@domain/contract/requests';
+import type { Station } from '@domain/model/building';
 
 import { Button } from '@/components/Button';
+import { useBuilding } from '@/hooks/useBuilding';
 import { useAtStake } from '@/hooks/useGarage';
 import { useWords } from '@/i18n/Words';
 import { ConfirmCall } from '@/screens/shared/ConfirmCall';
@@ -58,5 +60,25 @@ export function ServiceButton(props: ServiceButtonProps) {
       />
       {isAsking && <Question {...props} onClose={() => setAsking(false)} />}
     </>
+  );
+}
+
+export function StationServiceButton({
+  station,
+  onDone,
+}: {
+  station: Station;
+  onDone?: () => void;
+}) {
+  const { id: stationId, condoId, name, location, active } = station;
+  const own = useBuilding().chargers.filter((charger) => charger.stationId === stationId);
+  return (
+    <ServiceButton
+      kind="station"
+      name={name}
+      request={{ condoId, stationId, name, location, active }}
+      chargerIds={own.map(({ id }) => id)}
+      onDone={onDone}
+    />
   );
 }

@@ -5,36 +5,16 @@ import type { Station } from '@domain/model/building';
 
 import { Txt } from '@/components/Txt';
 import { useCallable } from '@/hooks/useAction';
-import { useRequestIds } from '@/hooks/useBooking';
 import { useBuilding } from '@/hooks/useBuilding';
 import { closing, useForm } from '@/hooks/useForm';
+import { useRequestIds } from '@/hooks/useRequestIds';
 import { useWords } from '@/i18n/Words';
 import { FormSheet } from '@/screens/shared/FormSheet';
 
 import { StationFields } from './fields';
-import { ServiceButton } from './ServiceButton';
+import { StationServiceButton } from './ServiceButton';
 
 const schema = v.pick(requests.saveStation, ['name', 'location']);
-
-export function StationServiceButton({
-  station,
-  onDone,
-}: {
-  station: Station;
-  onDone?: () => void;
-}) {
-  const { id: stationId, condoId, name, location, active } = station;
-  const own = useBuilding().chargers.filter((charger) => charger.stationId === stationId);
-  return (
-    <ServiceButton
-      kind="station"
-      name={name}
-      request={{ condoId, stationId, name, location, active }}
-      chargerIds={own.map(({ id }) => id)}
-      onDone={onDone}
-    />
-  );
-}
 
 /** Edits a station, or without one adds it. */
 export function StationSheet({ station, onClose }: { station?: Station; onClose(): void }) {

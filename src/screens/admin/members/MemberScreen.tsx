@@ -11,6 +11,7 @@ import { Txt } from '@/components/Txt';
 import { useMember, useMemberRecord } from '@/hooks/useRoster';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
+import { ReservationItem } from '@/screens/admin/schedule/ReservationItem';
 import { LIST_PADDING, Screen } from '@/screens/shared/Screen';
 import { space } from '@/theme';
 
@@ -18,7 +19,6 @@ import { MemberActions } from './MemberActions';
 import { MemberBlock } from './MemberBlock';
 import { MemberCard } from './MemberCard';
 import { useDecision } from './useDecision';
-import { ReservationItem } from '../schedule/ReservationItem';
 
 function Decision({ request }: { request: Membership }) {
   const { t } = useWords();

@@ -15,10 +15,11 @@ import { useWords } from '@/i18n/Words';
 import { TabScreen, useTabPadding } from '@/screens/shared/TabScreen';
 import { size, space } from '@/theme';
 
-import { ApprovalBar, RequestTick } from './ApproveSeveral';
+import { ApprovalBar } from './ApprovalBar';
 import { InviteCard } from './InviteCard';
 import { JoinRequestItem } from './JoinRequestItem';
 import { MemberItem } from './MemberItem';
+import { RequestTick } from './RequestTick';
 import { useRosterSections, type RosterSection } from './useRosterSections';
 import { useTicks } from './useTicks';
 

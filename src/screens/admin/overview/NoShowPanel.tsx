@@ -10,7 +10,7 @@ import { useBuilding } from '@/hooks/useBuilding';
 import { useRecentNoShows } from '@/hooks/useOversight';
 import { usePerson } from '@/hooks/usePerson';
 import { useWords } from '@/i18n/Words';
-import { PersonEmblem } from '@/screens/admin/schedule/PersonEmblem';
+import { PersonEmblem } from '@/screens/admin/PersonEmblem';
 
 import { ListPanel, firstFew } from './ListPanel';
 

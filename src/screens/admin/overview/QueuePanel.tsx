@@ -14,7 +14,7 @@ import { Tag } from '@/components/Tag';
 import { useWholeQueue } from '@/hooks/useOversight';
 import { usePerson } from '@/hooks/usePerson';
 import { useWords } from '@/i18n/Words';
-import { PersonEmblem } from '@/screens/admin/schedule/PersonEmblem';
+import { PersonEmblem } from '@/screens/admin/PersonEmblem';
 
 import { ListPanel, firstFew } from './ListPanel';
 

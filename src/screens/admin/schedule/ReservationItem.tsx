@@ -9,10 +9,10 @@ import { Tag } from '@/components/Tag';
 import { useBuilding } from '@/hooks/useBuilding';
 import { usePerson } from '@/hooks/usePerson';
 import { useWords } from '@/i18n/Words';
+import { PersonEmblem } from '@/screens/admin/PersonEmblem';
 import { useIsRoomy } from '@/screens/shared/useIsRoomy';
 import { useNow } from '@/stores/clock';
 
-import { PersonEmblem } from './PersonEmblem';
 import { ReservationSheet } from './ReservationSheet';
 import { tagOf } from './tagOf';
 

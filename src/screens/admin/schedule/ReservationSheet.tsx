@@ -13,9 +13,9 @@ import { Tag } from '@/components/Tag';
 import { useBuilding } from '@/hooks/useBuilding';
 import { usePerson } from '@/hooks/usePerson';
 import { useWords } from '@/i18n/Words';
+import { PersonEmblem } from '@/screens/admin/PersonEmblem';
 import { useNow } from '@/stores/clock';
 
-import { PersonEmblem } from './PersonEmblem';
 import { RemedySheet, remedyFor, type Remedy } from './RemedySheet';
 import { ReservationFacts } from './ReservationFacts';
 import { tagOf } from './tagOf';

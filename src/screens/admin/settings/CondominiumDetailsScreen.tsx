@@ -8,7 +8,7 @@ import { Panel } from '@/components/Panel';
 import { useCallable } from '@/hooks/useAction';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useForm } from '@/hooks/useForm';
-import { useHasReservations } from '@/hooks/useGarage';
+import { useHasReservations } from '@/hooks/useSetUp';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
 import { CondominiumFields } from '@/screens/onboarding/CondominiumFields';
@@ -21,7 +21,7 @@ const schema = v.omit(requests.updateCondominium, ['condoId']);
 export function CondominiumDetailsScreen({ navigation }: ScreenProps<'CondominiumDetails'>) {
   const { t } = useWords();
   const { id: condoId, name, type, city, timeZone } = useBuilding().condo;
-  const hasReservations = useHasReservations();
+  const hasReservations = useHasReservations().data;
   const update = useCallable('updateCondominium');
   const form = useForm({ schema, initialValues: { name, type, city, timeZone }, onSubmit: save });
   const guard = useDiscardGuard(form.dirty);

@@ -4,7 +4,7 @@ import { Emblem } from '@/components/Emblem';
 import { Item } from '@/components/Item';
 import { ItemPanel } from '@/components/Panel';
 import { useBuilding } from '@/hooks/useBuilding';
-import { useIsOnlyMember } from '@/hooks/useRoster';
+import { useIsOnlyMember } from '@/hooks/useSetUp';
 import { useWords } from '@/i18n/Words';
 import { LeaveSheet } from '@/screens/account/profile/LeaveSheet';
 import { ConfirmCall } from '@/screens/shared/ConfirmCall';
@@ -13,7 +13,7 @@ import { ConfirmCall } from '@/screens/shared/ConfirmCall';
 export function Departure() {
   const { t } = useWords();
   const { condo, membership } = useBuilding();
-  const way = useIsOnlyMember() ? 'close' : 'leave';
+  const way = useIsOnlyMember().data ? 'close' : 'leave';
   const [question, setQuestion] = useState<typeof way | null>(null);
   const dismiss = () => setQuestion(null);
   const { id: condoId, name } = condo;

@@ -6,8 +6,7 @@ import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { useAnnounce } from '@/hooks/useAction';
 import { useBuilding } from '@/hooks/useBuilding';
-import { useCsvExport } from '@/hooks/useCsvExport';
-import { usePrint } from '@/hooks/usePaperwork';
+import { useCsvExport, usePrint } from '@/hooks/usePaperwork';
 import { useWords } from '@/i18n/Words';
 import { serverNow } from '@/stores/clock';
 

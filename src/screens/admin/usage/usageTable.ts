@@ -7,7 +7,7 @@ import type { Price } from './price';
 export const GROUPINGS = ['units', 'members'] as const;
 export type Grouping = (typeof GROUPINGS)[number];
 
-export interface Measure {
+interface Measure {
   heading: string;
   /** The decimals that the printed page shows. */
   digits: number;

@@ -8,15 +8,15 @@ import { Switcher } from '@/components/Switcher';
 import { useBookAgain } from '@/hooks/useBookAgain';
 import { useHistory, usePractices } from '@/hooks/useHistory';
 import { useWords } from '@/i18n/Words';
+import { EnergySheet } from '@/screens/member/reservations/EnergySheet';
 import { DatedList } from '@/screens/shared/DatedList';
+import { StrikeNote } from '@/screens/shared/StrikeNote';
 import { TabScreen, useTabPadding } from '@/screens/shared/TabScreen';
 
 import { FILTERS, STATUSES, type Filter } from './filters';
 import { NoHistory } from './NoHistory';
 import { PastItem } from './PastItem';
 import { PracticesCard } from './PracticesCard';
-import { EnergySheet } from '../reservations/EnergySheet';
-import { StrikeNote } from '../reservations/StrikeNote';
 
 export function HistoryScreen() {
   const { t } = useWords();

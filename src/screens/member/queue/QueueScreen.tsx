@@ -7,6 +7,7 @@ import { useAcceptOffer } from '@/hooks/useOffer';
 import { useJoinQueue, useQueueEntry } from '@/hooks/useQueue';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
+import { useHandOver } from '@/screens/member/smart/useHandOver';
 import { Screen } from '@/screens/shared/Screen';
 import { useNow } from '@/stores/clock';
 
@@ -14,7 +15,6 @@ import { Ended } from './Ended';
 import { Offered } from './Offered';
 import { QueueForm } from './QueueForm';
 import { Waiting } from './Waiting';
-import { useHandOver } from '../smart/useHandOver';
 
 /** Joining and accepting live here, since the entry may change before their replies arrive. */
 export function QueueScreen({ route }: ScreenProps<'Queue'>) {

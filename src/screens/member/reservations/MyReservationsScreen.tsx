@@ -15,6 +15,7 @@ import { useBuilding, useStanding } from '@/hooks/useBuilding';
 import { useMyReservations } from '@/hooks/useReservations';
 import { useWords } from '@/i18n/Words';
 import { BlockNote, ZoneNote } from '@/screens/shared/StandingNotes';
+import { StrikeNote } from '@/screens/shared/StrikeNote';
 import { TabScreen } from '@/screens/shared/TabScreen';
 import { useNow } from '@/stores/clock';
 import { space } from '@/theme';
@@ -22,7 +23,6 @@ import { space } from '@/theme';
 import { CountdownCard } from './CountdownCard';
 import { LaterCard } from './LaterCard';
 import type { Placed } from './placed';
-import { StrikeNote } from './StrikeNote';
 
 function NoReservations() {
   const navigation = useNavigation();

@@ -15,6 +15,7 @@ import { useWords } from '@/i18n/Words';
 import type { RouteParams, ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/screens/shared/Screen';
 import { BlockNote, ZoneNote } from '@/screens/shared/StandingNotes';
+import { StrikeNote } from '@/screens/shared/StrikeNote';
 
 import { DetailFooter } from './DetailFooter';
 import { DetailLinks } from './DetailLinks';
@@ -22,7 +23,6 @@ import { DetailSheets } from './DetailSheets';
 import { LiveDetails } from './LiveDetails';
 import { OpenReports } from './OpenReports';
 import type { DetailSheet } from './placed';
-import { StrikeNote } from './StrikeNote';
 import { Summary } from './Summary';
 import { Timeline } from './Timeline';
 

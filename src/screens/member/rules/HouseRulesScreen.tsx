@@ -7,9 +7,9 @@ import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
 import { Screen } from '@/screens/shared/Screen';
 import { BlockNote, ZoneNote } from '@/screens/shared/StandingNotes';
+import { COUNT_GROUPS, useRuleWording, type NumberRule } from '@/screens/shared/useRuleWording';
 
 import { Allowance } from './Allowance';
-import { COUNT_GROUPS, useRuleWording, type NumberRule } from './useRuleWording';
 
 const ICONS: Record<NumberRule, IconName> = {
   maxDurationMin: 'hourglass',

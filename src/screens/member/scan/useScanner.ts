@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { CHARGER_CODE_LENGTH, tidyCode } from '@domain/text/codes';
 
 import { useBuilding } from '@/hooks/useBuilding';
-import { useChargerCode, type Errand } from '@/hooks/useChargerCode';
+import { useScannedCode, type Errand } from '@/hooks/useScannedCode';
 import { useWords } from '@/i18n/Words';
 import { useOffline } from '@/stores/connection';
 import { showToast } from '@/stores/toast';
@@ -19,7 +19,7 @@ export function useScanner(errand: Errand | undefined) {
   const { chargerById } = useBuilding();
   const isOffline = useOffline();
   const entry = useCodeEntry();
-  const { run, pending, failure, clearFailure, expected } = useChargerCode(errand);
+  const { run, pending, failure, clearFailure, expected } = useScannedCode(errand);
   // The camera reports a code many times a second, and wrong tries are throttled.
   const [tried, setTried] = useState<string[]>([]);
   const [found, setFound] = useState<{ chargerId: string; code: string } | null>(null);

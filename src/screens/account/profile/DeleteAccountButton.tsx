@@ -2,47 +2,13 @@ import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Callout } from '@/components/Callout';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { useMemberships } from '@/hooks/useAccount';
-import { useAnnounce } from '@/hooks/useAction';
 import { useDeleteAccount } from '@/hooks/useDeleteAccount';
-import { useSignOut } from '@/hooks/useSignOut';
 import { useWords } from '@/i18n/Words';
 
 import { DepartureSheet } from './DepartureSheet';
 
-function SignOut() {
-  const { t } = useWords();
-  const signOut = useSignOut();
-  const announce = useAnnounce();
-  const [isAsking, setAsking] = useState(false);
-  return (
-    <>
-      <Button
-        look="secondary"
-        icon="log-out-outline"
-        label={t('profile.signOut.action')}
-        pending={signOut.pending}
-        onPress={() => setAsking(true)}
-      />
-      {isAsking && (
-        <ConfirmSheet
-          title={t('profile.signOut.title')}
-          consequence={t('profile.signOut.consequence')}
-          look="primary"
-          confirmLabel={t('profile.signOut.action')}
-          onConfirm={() => {
-            setAsking(false);
-            void signOut.run().then(announce);
-          }}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
-  );
-}
-
-function DeleteAccount() {
+export function DeleteAccountButton() {
   const { t } = useWords();
   const deletion = useDeleteAccount();
   const [isAsking, setAsking] = useState(false);
@@ -75,15 +41,6 @@ function DeleteAccount() {
           <Callout tone="warning" text={t('profile.delete.final')} />
         </DepartureSheet>
       )}
-    </>
-  );
-}
-
-export function AccountActions() {
-  return (
-    <>
-      <SignOut />
-      <DeleteAccount />
     </>
   );
 }

@@ -1,46 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import type { Membership } from '@domain/model/people';
-
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
-import { Item } from '@/components/Item';
 import { Row } from '@/components/Layout';
-import { Touchable } from '@/components/Touchable';
 import { useAnnounce } from '@/hooks/useAction';
 import { useApproveMembers } from '@/hooks/useRoster';
 import { useWords } from '@/i18n/Words';
-
-import { usePersonLines } from './usePersonLines';
-
-interface RequestTickProps {
-  request: Membership;
-  isTicked: boolean;
-  onToggle(): void;
-}
-
-export function RequestTick({ request, isTicked, onToggle }: RequestTickProps) {
-  const lines = usePersonLines(request);
-  return (
-    <Touchable
-      role="checkbox"
-      label={`${lines.title}, ${lines.detail}`}
-      aria-checked={isTicked}
-      onPress={onToggle}
-    >
-      <Item
-        {...lines}
-        trail={
-          <Icon
-            name={isTicked ? 'checkbox' : 'square-outline'}
-            size={26}
-            colour={isTicked ? 'action' : 'quiet'}
-          />
-        }
-      />
-    </Touchable>
-  );
-}
 
 /** Stays above the list while requests are being ticked. */
 export function ApprovalBar({ userIds, onEnd }: { userIds: string[]; onEnd(): void }) {

@@ -17,12 +17,12 @@ export interface Errand {
   moveTo?: string;
 }
 
-export type Scanned =
+type Scanned =
   | { kind: 'checkedIn' | 'moved' | 'charging'; reservationId: string }
   | { kind: 'unreserved'; chargerId: string };
 
 /** Does whatever a charger's code means for this member now. */
-export function useChargerCode(errand: Errand | undefined) {
+export function useScannedCode(errand: Errand | undefined) {
   const { call } = useServices();
   const { condo, chargerById } = useBuilding();
   const standing = useStanding();
