@@ -208,7 +208,7 @@ test('an occupied bay is reported, and the chosen charger’s code confirms the 
 
   await phone.button('Report').click();
   await phone.button('Send report').click();
-  await expect(phone.button(/^Bay A\d/)).toHaveText([/Bay A2/, /Bay A0.*Other plug/]);
+  await expect(phone.button(/^Bay A\d/)).toHaveText([/Bay A2/, /Bay A0.*Other connector/]);
   await phone.button(/^Bay A2/).click();
   await typeCode(phone, fast.code, 'Move here');
   await expect(phone.text('Look for the code on Bay A2.')).toBeVisible();

@@ -96,7 +96,7 @@ test('reservations that end badly, and a free charger', async ({ phone, building
     ...called,
     reason: 'The garage floor is being painted.',
   });
-  await expect(phone.text(t('reservation.reason'))).toBeVisible();
+  await expect(phone.text(t('field.reason'))).toBeVisible();
   await phone.capture('reservation-cancelled');
   await phone.button(t('common.back')).click();
 

@@ -95,7 +95,7 @@ test('members, chargers, settings and rules', async ({ phone, livedIn }) => {
 
   await phone.launchAs(people.ana, condo.condoId);
   await openTab(phone, 'Profile');
-  await phone.button(phone.t('profile.houseRules')).click();
+  await phone.button(phone.t('houseRules.title')).click();
   await phone.capture('house-rules');
 });
 

@@ -54,7 +54,7 @@ test('the queue, from a full garage to its end', async ({ phone, building }) => 
   await phone.tab(t('common.tab.History')).click();
   await expect(phone.text(t('history.none.completed'))).toBeVisible();
   await phone.capture('history-empty');
-  await phone.button(t('history.findTime')).click();
+  await phone.button(t('reservations.findTime')).click();
 
   await openSmart(phone);
   if (page.viewportSize().width < 364) await phone.button(startingWith(t('smart.adjust'))).click();

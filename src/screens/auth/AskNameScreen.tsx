@@ -40,7 +40,7 @@ export function AskNameScreen() {
       />
       <Button
         look="link"
-        label={t('auth.signOut')}
+        label={t('profile.signOut.action')}
         pending={signOut.pending}
         onPress={() => void signOut.run()}
       />

@@ -9,7 +9,7 @@ import { useWords } from '@/i18n/Words';
 /** What has happened to a pending request, and what comes next. */
 export function RequestSteps({ request }: { request: Membership }) {
   const { t, format } = useWords();
-  const unit = request.unit && t('waiting.unit', { unit: request.unit });
+  const unit = request.unit && t('members.unit', { unit: request.unit });
   return (
     <ItemPanel>
       <Item

@@ -6,7 +6,7 @@ export const welcome = {
   queue: 'Queue from the sofa',
   queueDetail: 'When a slot frees up, it is offered to you.',
   scan: 'Scan to check in',
-  scanDetail: 'Your spot is waiting when you get there.',
+  scanDetail: 'Your bay is waiting when you get there.',
   invited: 'You are invited to a condominium. Sign up or sign in to join it.',
 };
 
@@ -28,7 +28,6 @@ export const auth = {
   nameHeading: 'What is your name?',
   nameIntro: 'Your building’s administrator sees it when you ask to join.',
   continue: 'Continue',
-  signOut: 'Sign out',
 };
 
 export const emailCode = {

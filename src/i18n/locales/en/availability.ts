@@ -17,7 +17,7 @@ export const availability = {
   partOfDay: 'Part of the day',
   quarter: { night: 'Night', morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
   why: {
-    booked: 'A neighbour has this time, until {{time}}.',
+    booked: 'A neighbour has booked this time, until {{time}}.',
     past: 'That time has passed.',
   },
   unavailable: 'Unavailable',

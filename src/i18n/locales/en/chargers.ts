@@ -8,7 +8,7 @@ export const chargers = {
   posters: 'Posters',
   printAll: 'Print all posters',
   none: 'No chargers yet',
-  noneHint: 'Say where the first one is and what it delivers. Members can book it at once.',
+  noneHint: 'Enter the location and power of the first one. Members can book it at once.',
   addFirst: 'Add the first charger',
   labelExample: 'e.g. Bay A1',
   labelHint: 'The name that members see, and that goes on its poster.',

@@ -9,7 +9,6 @@ export const common = {
   retry: 'Try again',
   refresh: 'Refresh',
   loading: 'Loading',
-  all: 'All',
   optional: 'optional',
   clearSearch: 'Clear search',
   showMore: 'Show more',

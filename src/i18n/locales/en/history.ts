@@ -19,7 +19,6 @@ export const history = {
     cancelled: 'No cancellations',
     cancelledHint: 'If your plans change, cancel before the start. It never counts against you.',
   },
-  findTime: 'Find a free time',
 };
 
 export const practices = {

@@ -70,7 +70,7 @@ export const member = {
   },
   demote: {
     action: 'End administrator role',
-    title: 'End the role of {{name}}?',
+    title: 'End {{name}}’s administrator role?',
     body: 'They will stay a member and keep their reservations, but no longer manage the condominium.',
     done: '{{name}} is no longer an administrator',
   },

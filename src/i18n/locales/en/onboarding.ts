@@ -34,7 +34,6 @@ export const waiting = {
   title: 'Your request',
   pendingTitle: 'Waiting for approval',
   pending: 'You asked to join {{name}}. You can close the app while you wait.',
-  unit: 'Unit {{unit}}',
   sent: 'Request sent',
   review: 'An administrator reviews it',
   reviewDetail: 'They have been told that you asked.',

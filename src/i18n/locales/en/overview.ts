@@ -44,7 +44,7 @@ export const setUp = {
     neighbours: 'Invite your neighbours',
   },
   hint: {
-    charger: 'Its place, connector and power.',
+    charger: 'Its location, connector and power.',
     rules: 'Standard, Overnight or Workplace.',
     posters: 'Drivers scan them to check in.',
     neighbours: 'Share the code, then approve them.',

@@ -10,8 +10,6 @@ export const profile = {
   condominiums: 'Condominiums',
   open: 'Current',
   switch: 'Tap to open',
-  houseRules: 'House rules',
-  join: 'Join with code',
   toggle: {
     reminders: 'Reminders',
     queue: 'Queue offers',

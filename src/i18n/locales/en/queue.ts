@@ -5,7 +5,7 @@ export const queue = {
   alreadyFits: 'Already free, no need to wait',
   how: {
     order: 'First come, first served',
-    orderDetail: 'Time that comes free goes to the first in line whom it fits.',
+    orderDetail: 'A freed slot goes to the first person in line whose request it fits.',
     offer: 'We tell you when it’s your turn',
     offerDetail: 'The slot is held for {{duration}}, for you to accept or decline.',
   },
@@ -16,7 +16,7 @@ export const queue = {
   position: 'Your position',
   place: '#{{position}}',
   inLine: 'in the queue',
-  onePlace: 'You are already in the queue. Leave it to ask for the other time instead.',
+  onePlace: 'You are already in the queue. To ask for another time, leave it first.',
   askedFor: 'You asked for',
   notBefore: 'Earliest start: {{when}}',
   offer: {

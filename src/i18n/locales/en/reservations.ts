@@ -61,7 +61,6 @@ export const reservation = {
   overstayHint: 'Please unplug and check out. At {{time}} it is closed automatically.',
   timeOnCharger: 'On the charger',
   noEnergy: 'No energy entered',
-  reason: 'Reason',
   outcome: {
     completed: 'Charge complete',
     timedOut: 'You did not check out',
@@ -82,7 +81,7 @@ export const reservation = {
   },
   step: {
     manual: 'Reserved',
-    smart: 'Reserved from a smart proposal',
+    smart: 'Reserved with Smart reservation',
     queue: 'Reserved from the queue',
     checkInBy: 'Check in by {{time}}',
     checkInFrom: 'From {{time}}, with the code on the charger',
@@ -132,7 +131,6 @@ export const trouble = {
     no_signal: 'You can scan the code without a signal, and send it once you are outside.',
     dispute: 'Tell your administrators what happened. If they excuse it, it will not count.',
   },
-  note: 'Note',
   send: 'Send report',
   sent: 'Report sent',
   dispute: 'Dispute',
@@ -145,7 +143,7 @@ export const trouble = {
   move: 'Move',
   moveTitle: 'Move to another charger?',
   moveHint: 'These are free for your whole time. Choose one, then scan its code to confirm.',
-  otherConnector: 'Other plug',
+  otherConnector: 'Other connector',
   nowhereToMove: 'No other charger is free for your whole time.',
   stay: 'Stay on {{charger}}',
 };

@@ -55,7 +55,7 @@ export const rules = {
   limits: '{{min}} to {{max}}',
   fixed: '{{duration}}, fixed',
   daytimeCap: 'Shorter by day',
-  daytimeCapHint: 'Allow long nights and keep the days moving.',
+  daytimeCapHint: 'Allow long reservations at night only.',
   daytimeFrom: 'Day starts',
   daytimeTo: 'Day ends',
   alwaysOpen: 'Always open',
@@ -90,7 +90,6 @@ export const houseRules = {
   used: '{{used}} of {{limit}}',
   upcoming: 'Reservations you hold',
   today: 'Reservations today',
-  seeMine: 'See my reservations',
   noShows: 'No-shows toward a block',
   noShowsSince: 'No-shows since the block',
 };

@@ -14,5 +14,4 @@ export const smart = {
   noFitHint: 'When a time like this comes free, it is offered to the queue first.',
   atLimit: 'You are at your limit',
   blocked: 'Booking is blocked for now',
-  seeMine: 'See my reservations',
 };

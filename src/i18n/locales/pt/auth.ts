@@ -30,7 +30,6 @@ export const auth: typeof english.auth = {
   nameHeading: 'Qual é o seu nome?',
   nameIntro: 'O administrador do prédio vê seu nome quando você pede para entrar.',
   continue: 'Continuar',
-  signOut: 'Sair',
 };
 
 export const emailCode: typeof english.emailCode = {

@@ -19,7 +19,7 @@ export const availability: typeof english.availability = {
   partOfDay: 'Parte do dia',
   quarter: { night: 'Madrugada', morning: 'Manhã', afternoon: 'Tarde', evening: 'Noite' },
   why: {
-    booked: 'Um vizinho tem este horário, até {{time}}.',
+    booked: 'Um vizinho reservou este horário, até {{time}}.',
     past: 'Esse horário já passou.',
   },
   unavailable: 'Indisponível',

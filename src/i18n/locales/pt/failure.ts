@@ -19,7 +19,7 @@ export const failure: typeof english.failure = {
   field_not_above: '{{field}} deve ser maior que {{limit}}.',
   field_too_high: '{{field}} pode ser no máximo {{limit}}.',
   field_step: '{{field}} vai de {{limit}} em {{limit}}.',
-  field_off_grid: '{{field}} deve cair em um quarto de hora.',
+  field_off_grid: '{{field}} vai de 15 em 15 minutos.',
   email_invalid: 'Digite um e-mail como nome@example.com.',
   email_code_wrong: 'O código não confere. Veja o e-mail mais recente.',
   email_code_expired: 'O código expirou. Peça um novo.',
@@ -34,7 +34,7 @@ export const failure: typeof english.failure = {
   charger_closed: 'Este carregador está interditado até {{moment}}: {{label}}',
   too_long: 'As reservas aqui duram até {{duration}}.',
   too_long_by_day: 'Uma reserva pode ter até {{duration}} entre {{from}} e {{to}}.',
-  start_passed: 'Esse início já passou.',
+  start_passed: 'Esse horário de início já passou.',
   beyond_horizon: 'É cedo demais para reservar. O último início possível é {{moment}}.',
   outside_hours: 'Os carregadores funcionam das {{from}} às {{to}}.',
   daily_limit: 'Você atingiu o limite de {{limit}} por dia nessa data.',
@@ -42,7 +42,7 @@ export const failure: typeof english.failure = {
 
   already_started: 'Esta reserva já começou e não pode mais ser alterada nem cancelada.',
   already_ended: 'Esta reserva já terminou.',
-  not_active: 'Esta reserva não está em curso.',
+  not_active: 'Esta reserva não está em andamento.',
   not_longer: 'Escolha um fim posterior ao atual.',
   not_a_no_show: 'Esta reserva não conta como falta.',
   check_in_early: 'O check-in abre às {{time}}',
@@ -52,7 +52,7 @@ export const failure: typeof english.failure = {
   charger_code_unknown: 'Nenhum carregador daqui tem esse código.',
 
   offer_pending: 'Aceite primeiro a oferta da fila.',
-  offer_gone: 'Essa oferta não está mais aberta.',
+  offer_gone: 'Essa oferta não está mais disponível.',
   already_queued: 'Você já está na fila.',
 
   invite_code_unknown: 'Nenhum condomínio tem esse código. Confira com o administrador.',

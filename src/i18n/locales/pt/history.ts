@@ -21,7 +21,6 @@ export const history: typeof english.history = {
     cancelled: 'Nenhum cancelamento',
     cancelledHint: 'Se os planos mudarem, cancele antes do início. Isso nunca conta contra você.',
   },
-  findTime: 'Ver horários livres',
 };
 
 export const practices: typeof english.practices = {
@@ -31,7 +30,7 @@ export const practices: typeof english.practices = {
   overstay: 'Excesso médio',
   kWh: 'kWh',
   hoursSince: 'Horas por semana, desde {{date}}',
-  thisWeek: 'Nesta: {{hours}} h',
+  thisWeek: 'Esta semana: {{hours}} h',
   spokenChart: 'Tempo no carregador, por semana iniciada em: {{weeks}}',
   tooLittle_one: 'Ainda há pouco histórico. Sua taxa e as dicas aparecem após mais uma recarga.',
   tooLittle_other:

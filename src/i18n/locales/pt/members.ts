@@ -67,13 +67,13 @@ export const member: typeof english.member = {
   appoint: {
     action: 'Tornar administrador',
     title: 'Incluir {{name}} na administração?',
-    body: 'A pessoa poderá fazer tudo o que você faz: gerir membros, carregadores e regras e ver todas as reservas.',
+    body: 'A pessoa poderá fazer tudo o que você faz: gerenciar membros, carregadores e regras e ver todas as reservas.',
     done: '{{name}} agora faz parte da administração',
   },
   demote: {
     action: 'Tirar da administração',
     title: 'Tirar {{name}} da administração?',
-    body: 'A pessoa continua como membro e mantém as reservas, mas deixa de gerir o condomínio.',
+    body: 'A pessoa continua como membro e mantém as reservas, mas deixa de administrar o condomínio.',
     done: '{{name}} saiu da administração',
   },
   stepDown: {

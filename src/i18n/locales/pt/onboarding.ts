@@ -36,7 +36,6 @@ export const waiting: typeof english.waiting = {
   title: 'Seu pedido',
   pendingTitle: 'Aguardando aprovação',
   pending: 'Você pediu para entrar em {{name}}. Pode fechar o app enquanto espera.',
-  unit: 'Unidade {{unit}}',
   sent: 'Pedido enviado',
   review: 'Um administrador analisa',
   reviewDetail: 'Já avisamos sobre o seu pedido.',

@@ -12,8 +12,6 @@ export const profile: typeof english.profile = {
   condominiums: 'Condomínios',
   open: 'Atual',
   switch: 'Toque para abrir',
-  houseRules: 'Regras de uso',
-  join: 'Entrar com código',
   toggle: {
     reminders: 'Lembretes',
     queue: 'Ofertas da fila',
@@ -77,7 +75,7 @@ export const profile: typeof english.profile = {
   },
   crash: {
     title: 'Algo deu errado',
-    text: 'O Plugturn não conseguiu mostrar esta tela. Suas reservas estão a salvo.',
+    text: 'O Plugturn não conseguiu mostrar esta tela. Suas reservas continuam valendo.',
     restart: 'Voltar ao início',
     toPicker: 'Escolher um condomínio',
   },

@@ -35,7 +35,7 @@ export const reports: typeof english.reports = {
   price: 'Preço do kWh',
   noPrice: 'Defina para ver o rateio por unidade',
   pricePitch:
-    'Ele dá a parte de cada unidade na conta de luz, nos relatórios de todos os meses. Nenhum dinheiro passa pelo Plugturn.',
+    'Serve para calcular a parte de cada unidade na conta de luz, nos relatórios de todos os meses. Nenhum dinheiro passa pelo Plugturn.',
   perKwh: 'por kWh',
   priceHint: 'Deixe em branco para ver só a energia.',
   currencyHint: 'Três letras, como BRL, EUR ou USD.',

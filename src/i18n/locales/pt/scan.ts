@@ -1,7 +1,7 @@
 import type { scan as english } from '../en/scan';
 
 export const scan: typeof english = {
-  title: { any: 'Ler um carregador', checkIn: 'Check-in', move: 'Confirmar a troca' },
+  title: { any: 'Ler QR code', checkIn: 'Check-in', move: 'Confirmar a troca' },
   submit: { any: 'Continuar', checkIn: 'Fazer check-in', move: 'Trocar para este' },
   aim: 'Aponte para o QR code do carregador',
   aimAt: 'Aponte para o QR code de {{charger}}',

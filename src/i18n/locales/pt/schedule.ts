@@ -37,7 +37,7 @@ export const schedule: typeof english.schedule = {
     admin: 'Pela administração',
     timeout: 'Automaticamente',
     deactivation: 'O carregador foi desativado',
-    closure: 'O carregador foi fechado',
+    closure: 'O carregador foi interditado',
     departure: 'O membro saiu',
   },
 
@@ -63,7 +63,7 @@ export const schedule: typeof english.schedule = {
     action: 'Abonar falta',
     question: 'Abonar esta falta?',
     consequence:
-      'Ela deixa de contar para {{name}}, e um bloqueio que dependia dela é suspenso. Não dá para desfazer.',
+      'Ela deixa de contar para {{name}}, e um bloqueio que dependia dela é retirado. Não dá para desfazer.',
     confirm: 'Abonar',
     done: 'Falta abonada',
   },

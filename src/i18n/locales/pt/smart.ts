@@ -20,5 +20,4 @@ export const smart: typeof english.smart = {
   noFitHint: 'Quando um horário assim fica livre, ele é oferecido primeiro à fila.',
   atLimit: 'Você está no seu limite',
   blocked: 'Reservas bloqueadas por enquanto',
-  seeMine: 'Ver minhas reservas',
 };

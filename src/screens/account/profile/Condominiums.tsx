@@ -65,13 +65,13 @@ export function Condominiums({ withHouseRules }: { withHouseRules: boolean }) {
               {withHouseRules && (
                 <Item
                   lead={<Emblem icon="book" tone="neutral" />}
-                  title={t('profile.houseRules')}
+                  title={t('houseRules.title')}
                   onPress={() => navigation.navigate('HouseRules')}
                 />
               )}
               <Item
                 lead={<Emblem icon="add" tone="neutral" />}
-                title={t('profile.join')}
+                title={t('join.title')}
                 onPress={() => navigation.navigate('Join')}
               />
             </ItemPanel>

@@ -18,7 +18,7 @@ export function NoHistory({ filter }: { filter: Filter }) {
     >
       {topic === 'completed' && (
         <Button
-          label={t('history.findTime')}
+          label={t('reservations.findTime')}
           onPress={() => navigation.navigate('Home', { screen: 'Availability' })}
         />
       )}

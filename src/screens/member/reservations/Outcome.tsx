@@ -43,7 +43,7 @@ export function Outcome({ reservation }: { reservation: Reservation }) {
         </Column>
       </Row>
       {cancelReason !== null && (
-        <Callout icon="chatbubble-outline" title={t('reservation.reason')} text={cancelReason} />
+        <Callout icon="chatbubble-outline" title={t('field.reason')} text={cancelReason} />
       )}
       {stay && (
         <Figures>

@@ -70,7 +70,7 @@ export function ReportSheet({ reservation, charger, opensOn, onClose }: ReportSh
         />
       )}
       <Txt>{t(`trouble.explained.${kind}`)}</Txt>
-      <Input {...form.input('note')} label={t('trouble.note')} optional multiline />
+      <Input {...form.input('note')} label={t('field.note')} optional multiline />
     </FormSheet>
   );
 }

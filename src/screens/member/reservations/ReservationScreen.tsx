@@ -14,6 +14,7 @@ import { useReservation } from '@/hooks/useReservations';
 import { useWords } from '@/i18n/Words';
 import type { RouteParams, ScreenProps } from '@/navigation/routes';
 import { Screen } from '@/screens/shared/Screen';
+import { SeeMineButton } from '@/screens/shared/SeeMineButton';
 import { BlockNote, ZoneNote } from '@/screens/shared/StandingNotes';
 import { StrikeNote } from '@/screens/shared/StrikeNote';
 
@@ -47,10 +48,7 @@ function NoDetail({ resource }: { resource: Live<Reservation | null> }) {
   }
   return (
     <EmptyView drawing="search" title={t('reservation.gone')} text={t('reservation.goneHint')}>
-      <Button
-        label={t('reservation.seeMine')}
-        onPress={() => navigation.navigate('Home', { screen: 'Reservations' }, { pop: true })}
-      />
+      <SeeMineButton />
     </EmptyView>
   );
 }

@@ -1,15 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { countOnDay, notBlocked, upcomingCount } from '@domain/booking/checks';
 import { countingStrikes } from '@domain/booking/strikes';
 
-import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Layout';
 import { Meter } from '@/components/Meter';
 import { Panel } from '@/components/Panel';
 import { Txt } from '@/components/Txt';
 import { useBuilding, useStanding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
+import { SeeMineButton } from '@/screens/shared/SeeMineButton';
 import type { ColourName } from '@/theme';
 
 interface QuotaProps {
@@ -37,7 +35,6 @@ function Quota({ label, used, limit, colour }: QuotaProps) {
 }
 
 export function Allowance() {
-  const navigation = useNavigation();
   const { t, today } = useWords();
   const { membership, rules } = useBuilding();
   const standing = useStanding();
@@ -59,11 +56,7 @@ export function Allowance() {
         limit={rules.noShowLimit}
         colour="danger"
       />
-      <Button
-        look="secondary"
-        label={t('houseRules.seeMine')}
-        onPress={() => navigation.navigate('Home', { screen: 'Reservations' }, { pop: true })}
-      />
+      <SeeMineButton look="secondary" />
     </Panel>
   );
 }

@@ -7,6 +7,7 @@ import { Callout } from '@/components/Callout';
 import { EmptyView } from '@/components/EmptyView';
 import type { Failure } from '@/hooks/useAction';
 import { useWords } from '@/i18n/Words';
+import { SeeMineButton } from '@/screens/shared/SeeMineButton';
 
 import type { WishDraft } from './useWishDraft';
 
@@ -19,7 +20,6 @@ export function NoProposals({ draft, refusal }: { draft: WishDraft; refusal: Fai
   const { t, format } = useWords();
   const openQueue = () =>
     navigation.dispatch(StackActions.replace('Queue', { wish: queueWishFrom(draft.wish) }));
-  const openMine = () => navigation.navigate('Home', { screen: 'Reservations' }, { pop: true });
 
   if (!refusal) {
     return (
@@ -38,7 +38,7 @@ export function NoProposals({ draft, refusal }: { draft: WishDraft; refusal: Fai
       title={t(refusal.reason === 'blocked' ? 'smart.blocked' : 'smart.atLimit')}
       text={format.failure(refusal)}
     >
-      <Button look="secondary" label={t('smart.seeMine')} onPress={openMine} />
+      <SeeMineButton look="secondary" />
     </EmptyView>
   );
 }
