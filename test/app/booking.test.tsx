@@ -7,11 +7,10 @@ import * as grid from '@domain/booking/grid';
 import { spanOf } from '@domain/booking/lifecycle';
 import { HOUR } from '@domain/time/units';
 
-import { Failed } from '@/services/failure';
-
 import { aCharger, aReservation } from '../support/records';
 import { at } from '../support/time';
-import { launch, press, requestsTo, settle } from './support/launch';
+import { press, settle } from './support/actions';
+import { launch, refusing, requestsTo } from './support/launch';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -57,7 +56,7 @@ test('the platform’s picker sets the start on the condominium’s clock, on th
 });
 
 test('a retry after a lost reply repeats the request id', async () => {
-  const createReservation = () => Promise.reject(new Failed({ reason: 'no_reply' }));
+  const createReservation = refusing({ reason: 'no_reply' });
   const services = await launch({ replies: { createReservation } });
   await press(FREE_RANGE);
   await press('Confirm reservation');

@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
 import { Failed } from '@/services/failure';
-import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 
 import { aMembership, aUser } from '../support/records';
-import { launch, press, settle } from './support/launch';
+import { fill, press, setOnline, settle } from './support/actions';
+import { launch, refusing } from './support/launch';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -18,17 +18,13 @@ jest.mock('expo-linking', () => ({
 const SIGNED_OUT = { userId: null, condoId: null };
 const UNAFFILIATED = { condoId: null, documents: { memberships: [] } };
 
-const type = (label: string, text: string) =>
-  settle(() => fireEvent.changeText(screen.getByLabelText(label), text));
-const refusing = (failure) => jest.fn(() => Promise.reject(new Failed(failure)));
-
 async function signUp(replies) {
   const services = await launch({ ...SIGNED_OUT, documents: { users: [] }, replies });
   await press('Português');
   await press('Criar conta');
-  await type('Nome', 'Ana Souza');
-  await type('E-mail', 'Ana@Example.com');
-  await type('Senha', 'a long password');
+  await fill('Nome', 'Ana Souza');
+  await fill('E-mail', 'Ana@Example.com');
+  await fill('Senha', 'a long password');
   await press('Criar minha conta');
   await settle(() => useSession.setState({ userId: 'ana' }));
   return services;
@@ -52,7 +48,7 @@ test('a name that could not be saved is offered again', async () => {
 test('an account that no longer exists is signed out at the name', async () => {
   const replies = { ensureProfile: refusing({ reason: 'signed_out' }) };
   await launch({ condoId: null, documents: { users: [] }, replies });
-  await type('Name', 'Ana Souza');
+  await fill('Name', 'Ana Souza');
   await press('Continue');
   expect(screen.getByText('Your turn to charge.')).toBeOnTheScreen();
 });
@@ -60,11 +56,11 @@ test('an account that no longer exists is signed out at the name', async () => {
 test('a sign-in without a network says so and is not sent later', async () => {
   const { auth } = await launch(SIGNED_OUT);
   await press('Sign in');
-  await type('E-mail', 'ana@example.com');
-  await type('Password', 'a long password');
-  await settle(() => useConnection.setState({ hasNetwork: false }));
+  await fill('E-mail', 'ana@example.com');
+  await fill('Password', 'a long password');
+  await setOnline(false);
   await settle(() => fireEvent(screen.getByLabelText('Password'), 'submitEditing'));
-  await settle(() => useConnection.setState({ hasNetwork: true }));
+  await setOnline(true);
   expect(screen.getByText("You're offline")).toBeOnTheScreen();
   expect(auth.signIn).not.toHaveBeenCalled();
 });
@@ -74,7 +70,7 @@ test('an address that has had its codes for the day is told how long to wait', a
   await launch({ ...SIGNED_OUT, replies: { requestEmailCode } });
   await press('Sign in');
   await press('Get a code by e-mail');
-  await type('E-mail', 'ana@example.com');
+  await fill('E-mail', 'ana@example.com');
   await press('Send code');
   expect(screen.getByText('Too many tries. Try again in 2 h.')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Code')).toBeNull();
@@ -85,7 +81,7 @@ test('a code is sent with its sixth digit, and a seventh costs no try', async ()
   const documents = { users: [aUser({ emailConfirmed: false })] };
   await launch({ condoId: null, documents, replies: { verifyEmailCode } });
   await press('Confirm');
-  for (const digits of ['12345', '123456', '1234567']) await type('Code', digits);
+  for (const digits of ['12345', '123456', '1234567']) await fill('Code', digits);
   expect(verifyEmailCode.mock.calls).toEqual([[{ email: 'ana@example.com', code: '123456' }]]);
   expect(screen.getByText('That code has expired. Ask for a new one.')).toBeOnTheScreen();
 });
@@ -109,7 +105,7 @@ test('a pasted invitation asks again without showing the earlier rejection, and 
     replies: { joinWithCode: () => ({ condoId: 'jacaranda' }) },
   });
   await press('Join with code');
-  await type('Invite code', 'Join with the code K7WM-2345, or open plugturn://join/K7WM2345');
+  await fill('Invite code', 'Join with the code K7WM-2345, or open plugturn://join/K7WM2345');
   expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7WM2345');
   await press('Ask to join');
   expect(screen.getByRole('button', { name: 'Ask to join' })).toBeBusy();
@@ -125,8 +121,8 @@ test('registering repeats its id after a lost reply, and waits for the membershi
     .mockRejectedValueOnce(new Failed({ reason: 'no_reply' }));
   const { database } = await launch({ ...UNAFFILIATED, replies: { registerCondominium } });
   await press('Register a condominium');
-  await type('Name', 'Jacaranda Court');
-  await type('City', 'Manaus');
+  await fill('Name', 'Jacaranda Court');
+  await fill('City', 'Manaus');
   await press('Time zone, Sao Paulo (UTC−3)');
   await press(/^Manaus, Brazil/);
   await press('Register condominium');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { printAsync } from 'expo-print';
 import { Share } from 'react-native';
@@ -11,7 +11,8 @@ import { useChoices } from '@/stores/choices';
 
 import { aCharger, aMembership, aReservation, someRules } from '../support/records';
 import { at } from '../support/time';
-import { launch, press, requestsTo, settle } from './support/launch';
+import { fill, press, settle } from './support/actions';
+import { launch, requestsTo } from './support/launch';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
@@ -26,8 +27,6 @@ const admin = aMembership({ role: 'admin' });
 const open = (name, params, documents = {}) =>
   launch({ mode: 'manage', destination: { name, params }, documents });
 const openTab = (tab, documents = {}) => open('Home', { screen: tab }, documents);
-const type = (label, text) =>
-  settle(() => fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text));
 
 const neighbours = (length, status) =>
   Array.from({ length }, (_, n) =>
@@ -46,7 +45,7 @@ test('the invite code goes to the clipboard, and the invitation to the share she
 test('of 2,000 members only a few are drawn, and a plate finds one', async () => {
   await openTab('Members', { memberships: [admin, ...neighbours(2000, 'approved')] });
   expect(screen.getAllByText(/^Neighbour/).length).toBeLessThan(20);
-  await type('Search by name, unit or plate', 'ev1999x');
+  await fill('Search by name, unit or plate', 'ev1999x');
   expect(screen.getByText(/^Neighbour/)).toHaveTextContent('Neighbour 1999');
 });
 
@@ -108,7 +107,7 @@ test('a QR code holds just the short code, dark on white in the dark theme too',
 
 test('Rules sends only what was changed here, whatever another administrator saved', async () => {
   const { call, database } = await open('Rules', undefined);
-  await type('Length of a block', '14');
+  await fill('Length of a block', '14');
   await press('Always open', 'switch');
   await press('Decrease Opens');
   await settle(() => database.put('rules', someRules({ advanceDays: 3 })));

@@ -7,7 +7,8 @@ import { SIGNED_OUT, useSession } from '@/stores/session';
 
 import { aCharger, aCondominium, aMembership, aReservation, aUser } from '../support/records';
 import { ZONE, at } from '../support/time';
-import { launch, press, settle } from './support/launch';
+import { press, settle } from './support/actions';
+import { launch } from './support/launch';
 import {
   GRANTED,
   requestPermissionsAsync,
@@ -114,6 +115,13 @@ test('with permission denied the inbox works, and its banner opens the settings'
   expect(Linking.openSettings).toHaveBeenCalled();
   await press('Mark all as read');
   expect(screen.queryByRole('button', { name: /^Mark/ })).toBeNull();
+});
+
+test('the inbox offers to turn notifications on, until they are', async () => {
+  await launch({ destination: { name: 'Inbox' } });
+  await press('Turn on');
+  expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(screen.queryByRole('button', { name: 'Turn on' })).toBeNull();
 });
 
 test('a notice whose subject is out of reach says why', async () => {

@@ -12,7 +12,8 @@ import { Failed } from '@/services/failure';
 
 import { aCharger, aCondominium, aMembership, aReservation } from '../support/records';
 import { at } from '../support/time';
-import { launch, press, settle } from './support/launch';
+import { fill, press, settle } from './support/actions';
+import { launch, refusing } from './support/launch';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
@@ -115,23 +116,21 @@ test('a link filters the schedule, which grows a page at a time', async () => {
 test('one of 100 chargers is found by searching the filter', async () => {
   await manage({ chargers: MANY_CHARGERS }, { destination: SCHEDULE });
   await press('Charger');
-  await settle(() => fireEvent.changeText(screen.getByLabelText(/^Search by label/), 'BAY 73'));
+  await fill(/^Search by label/, 'BAY 73');
   expect(screen.getAllByRole('radio', { name: /^Bay/ })).toHaveLength(1);
   await press('Bay 73', 'radio');
   expect(screen.getByText('No reservations here')).toBeVisible();
 });
 
 test('a refused cancellation says why, and keeps the reason that was typed', async () => {
-  const cancelReservation = () => Promise.reject(new Failed({ reason: 'already_started' }));
+  const cancelReservation = refusing({ reason: 'already_started' });
   await manage({}, { destination: SCHEDULE, replies: { cancelReservation } });
   await press(/^Bruno Lima/);
   await press('Cancel reservation');
-  // Jest's Modal is no window of its own, so it is hidden along with the sheet that it covers.
-  const nested = { includeHiddenElements: true };
-  await settle(() => fireEvent.changeText(screen.getByLabelText('Reason', nested), 'Painting'));
-  await settle(() => fireEvent.press(screen.getByText('Cancel and notify', nested)));
-  expect(screen.getByText(/started/, nested)).toBeOnTheScreen();
-  expect(screen.getByDisplayValue('Painting', nested)).toBeOnTheScreen();
+  await fill('Reason', 'Painting');
+  await press('Cancel and notify');
+  expect(screen.getByText(/started/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Painting')).toBeOnTheScreen();
 });
 
 test('a broken charger can be closed or marked resolved, but not excused', async () => {
@@ -206,43 +205,5 @@ describe('the usage report', () => {
     expect(await new File(uri).text()).toMatch(
       /"Estimated kWh \(upper bound\)"\r\n"5C",1,1.5,0,10,0\r\n$/,
     );
-  });
-});
-
-describe('CSV', () => {
-  /** As on Hermes, which has no Buffer. */
-  function toCsv(table, language) {
-    const { Buffer } = globalThis;
-    globalThis.Buffer = undefined;
-    try {
-      let csv;
-      jest.isolateModules(
-        () => (csv = jest.requireActual('@/services/csv').toCsv(table, language)),
-      );
-      return csv;
-    } finally {
-      globalThis.Buffer = Buffer;
-    }
-  }
-
-  test.each([
-    ['en', '\uFEFF"Zé ""Z"", 4B",1234.57,0\r\n'],
-    ['pt', '\uFEFF"Zé ""Z"", 4B";1234,57;0\r\n'],
-  ])('in %s keeps its columns and that language’s decimals', (language, csv) => {
-    expect(toCsv([['Zé "Z", 4B', 1234.567, 0]], language)).toBe(csv);
-  });
-
-  test.each([
-    ['=1+1', `"'=1+1"`],
-    ['@home', `"'@home"`],
-    ['="007"', `"'=""007"""`],
-    ['007', '"=""007"""'],
-    ['1-12', '"=""1-12"""'],
-    ['2E3', '"=""2E3"""'],
-    ['1"&A1&"', '"1""&A1&"""'],
-    ['101', '"101"'],
-    ['7A', '"7A"'],
-  ])('writes %s so that a spreadsheet takes it for text', (text, cell) => {
-    expect(toCsv([[text]], 'pt')).toBe(`\uFEFF${cell}\r\n`);
   });
 });

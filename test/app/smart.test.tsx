@@ -7,10 +7,10 @@ import { Failed } from '@/services/failure';
 
 import { aMembership, aReservation } from '../support/records';
 import { at } from '../support/time';
-import { launch, press, settle } from './support/launch';
+import { passTime, press, settle } from './support/actions';
+import { launch } from './support/launch';
 
 const proposal = (chargerId, time) => ({ chargerId, start: at(time), end: at(time) + 60 * MINUTE });
-const wait = (time) => settle(() => jest.advanceTimersByTime(time));
 
 const anEntry = (changes = {}) => ({
   id: 'entry',
@@ -61,17 +61,17 @@ describe('Smart reservation', () => {
     await launch({ destination, replies: { smartProposals } });
     for (let tap = 0; tap < 4; tap++) {
       await press('Increase Duration');
-      await wait(200);
+      await passTime(200);
     }
-    await wait(SECOND);
+    await passTime(SECOND);
     expect(smartProposals.mock.calls.map(([{ durationMin }]) => durationMin)).toEqual([60, 120]);
   });
 
   test('proposals move on once their first cell has started', async () => {
     const smartProposals = jest.fn(() => ({ proposals: [] }));
     await launch({ now: at('14:29:59'), destination, replies: { smartProposals } });
-    await wait(SECOND);
-    await wait(SECOND);
+    await passTime(SECOND);
+    await passTime(SECOND);
     const starts = smartProposals.mock.calls.map(([{ earliestStart }]) => earliestStart);
     expect(starts).toEqual([at('14:30'), at('14:45')]);
   });
@@ -114,9 +114,9 @@ describe('the queue', () => {
 
   test('the offer’s card leaves at the second of its expiry', async () => {
     await launch({ documents: withOffer });
-    await wait(4 * SECOND);
+    await passTime(4 * SECOND);
     expect(screen.getByText('0 min 1 s')).toBeOnTheScreen();
-    await wait(SECOND);
+    await passTime(SECOND);
     expect(screen.queryByText('Held for you')).toBeNull();
   });
 

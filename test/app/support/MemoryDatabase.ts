@@ -10,6 +10,8 @@ const OPERATORS = {
 /** Answers the app's queries from lists, so that screens render under the native presets. */
 export class MemoryDatabase {
   readonly watchers = new Set<{ source; observer }>();
+  /** As on a signal too weak to carry anything: listeners hear nothing until `answer`. */
+  isSilent = false;
   reconnect = jest.fn(async () => {});
   updateProfile = jest.fn(async (id, changes) => this.change('users', id, changes));
   markRead = jest.fn(async (ids) => {
@@ -21,8 +23,18 @@ export class MemoryDatabase {
   watch(source, observer) {
     const watcher = { source, observer };
     this.watchers.add(watcher);
-    observer.onData(this.resultOf(source));
+    if (!this.isSilent) observer.onData(this.resultOf(source));
     return () => void this.watchers.delete(watcher);
+  }
+
+  answer() {
+    this.isSilent = false;
+    for (const { source, observer } of [...this.watchers]) observer.onData(this.resultOf(source));
+  }
+
+  becomeUnreachable() {
+    this.isSilent = true;
+    for (const { observer } of [...this.watchers]) observer.onUnreachable();
   }
 
   put(collection, document) {

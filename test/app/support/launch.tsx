@@ -1,12 +1,15 @@
-import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { renderAsync } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { enterCondominium } from '@/navigation/enter';
 import { deviceStorage } from '@/services/deviceStorage';
+import { Failed } from '@/services/failure';
 import { useChoices } from '@/stores/choices';
+import { useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { hideToast } from '@/stores/toast';
 
+import { settle } from './actions';
 import { MemoryDatabase } from './MemoryDatabase';
 import {
   aCharger,
@@ -18,17 +21,16 @@ import {
 } from '../../support/records';
 import { at } from '../../support/time';
 
-export const settle = (step = () => {}) => act(async () => void step());
-
-export const press = (name: string | RegExp, role = 'button') =>
-  settle(() => fireEvent.press(screen.getByRole(role, { name })));
+/** A reply for `launch`. */
+export const refusing = (failure) => jest.fn(() => Promise.reject(new Failed(failure)));
 
 export const requestsTo = ({ call }, name) =>
   call.mock.calls.filter(([called]) => called === name).map(([, request]) => request);
 
 /**
  * The whole app, with Ana signed in at Jacaranda Court. `documents` replaces whole collections,
- * `replies` answers callables by name, and `destination` is a screen to open.
+ * `replies` answers callables by name, `stored` is in the phone's storage beforehand, and
+ * `destination` is a screen to open.
  */
 export async function launch({
   now = at('14:20'),
@@ -38,12 +40,16 @@ export async function launch({
   documents = {},
   replies = {},
   destination = undefined,
+  isSilent = false,
+  stored = {},
   ...otherServices
 } = {}) {
   jest.setSystemTime(now);
   await deviceStorage.clear();
+  await deviceStorage.multiSet(Object.entries(stored));
   hideToast();
   useChoices.setState(useChoices.getInitialState());
+  useConnection.setState(useConnection.getInitialState());
   useSession.setState({ userId, condoId, mode });
 
   const services = {
@@ -69,6 +75,7 @@ export async function launch({
     ...otherServices,
   };
 
+  services.database.isSilent = isSilent;
   await renderAsync(<App services={services} />);
   await settle();
   if (destination) await settle(() => enterCondominium(condoId, mode, destination));

@@ -1,3 +1,5 @@
+import { format } from 'node:util';
+
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -23,3 +25,12 @@ jest.mock('expo-localization', () => ({
 }));
 
 jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
+
+// A warning, such as React's about an update outside `act`, fails the test that caused it.
+const logged = [];
+beforeEach(() => {
+  for (const level of ['error', 'warn'] as const) {
+    jest.spyOn(console, level).mockImplementation((...parts) => logged.push(format(...parts)));
+  }
+});
+afterEach(() => expect(logged.splice(0)).toEqual([]));
