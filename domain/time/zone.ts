@@ -3,7 +3,7 @@ import { cellsOf, merge, type Interval } from './intervals';
 import { DAY, MINUTE, SECOND, type ClockTime, type Day, type Instant } from './units';
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
-const midnightOffsets = new Map<string, number>();
+const midnightOffsets = new Map<string, Map<number, number>>();
 
 function formatterFor(timeZone: string): Intl.DateTimeFormat {
   const formatter =
@@ -32,9 +32,9 @@ function measureOffset(instant: Instant, timeZone: string): number {
 }
 
 function offsetAtUtcMidnight(dayNumber: number, timeZone: string): number {
-  const key = `${timeZone} ${dayNumber}`;
-  const offset = midnightOffsets.get(key) ?? measureOffset(dayNumber * DAY, timeZone);
-  midnightOffsets.set(key, offset);
+  const known = midnightOffsets.get(timeZone) ?? new Map<number, number>();
+  const offset = known.get(dayNumber) ?? measureOffset(dayNumber * DAY, timeZone);
+  midnightOffsets.set(timeZone, known.set(dayNumber, offset));
   return offset;
 }
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Suspense, type PropsWithChildren } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SheetHost } from '@/components/sheet/SheetHost';
 import { Launch } from '@/screens/shared/Launch';
@@ -10,7 +10,7 @@ export function ScreenFrame({ children }: PropsWithChildren) {
   const isFocused = useIsFocused();
   const isHidden = !isFocused && Platform.OS === 'web';
   return (
-    <View style={isHidden ? styles.hidden : styles.shown}>
+    <View style={[styles.frame, isHidden && styles.hidden]}>
       <SheetHost isInFront={isFocused}>
         <Suspense fallback={<Launch />}>{children}</Suspense>
       </SheetHost>
@@ -18,4 +18,8 @@ export function ScreenFrame({ children }: PropsWithChildren) {
   );
 }
 
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  // Unlike `display`, this keeps the layout, so lists need not measure themselves again.
+  hidden: { visibility: 'hidden' } as ViewStyle,
+});

@@ -1,50 +1,37 @@
-import {
-  createContext,
-  use,
-  useCallback,
-  useId,
-  useLayoutEffect,
-  useState,
-  type PropsWithChildren,
-} from 'react';
+import { useId, useLayoutEffect, useState, type PropsWithChildren } from 'react';
+import { useStore } from 'zustand';
 
 import { useScheme } from '@/theme';
 
-import { SheetStage, type Layer } from './SheetStage';
-
-const ShowContext = createContext<((id: string, layer: Layer | null) => void) | null>(null);
+import { LayersContext, createLayers, useLayers, type Layer } from './layers';
+import { SheetStage } from './SheetStage';
 
 /**
  * Draws all the sheets of its children in one modal. iOS loses track of modals that are stacked or
  * swapped, and is then left with one that swallows every touch.
  */
-export function SheetHost({
-  isInFront = true,
-  children,
-}: PropsWithChildren<{ isInFront?: boolean }>) {
-  const [layers, setLayers] = useState<ReadonlyMap<string, Layer>>(new Map());
-  const show = useCallback((id: string, layer: Layer | null) => {
-    setLayers((before) => {
-      const after = new Map(before);
-      if (layer) after.set(id, layer);
-      else after.delete(id);
-      return after;
-    });
-  }, []);
+export function SheetHost(props: PropsWithChildren<{ isInFront?: boolean }>) {
+  const [layers] = useState(createLayers);
+  const isOpen = useStore(layers, ({ size }) => size > 0);
   return (
-    <ShowContext value={show}>
-      {children}
-      {layers.size > 0 && <SheetStage layers={[...layers.values()]} visible={isInFront} />}
-    </ShowContext>
+    <LayersContext value={layers}>
+      {props.children}
+      {isOpen && <SheetStage visible={props.isInFront ?? true} />}
+    </LayersContext>
   );
 }
 
-export function SheetLayer(layer: Omit<Layer, 'id' | 'scheme'>) {
-  const show = use(ShowContext);
-  if (!show) throw new Error('A sheet needs a SheetHost above it');
+export function SheetLayer(layer: Omit<Layer, 'scheme'>) {
+  const { setState } = useLayers();
   const id = useId();
   const scheme = useScheme();
-  useLayoutEffect(() => show(id, { ...layer, id, scheme }), [show, id, scheme, layer]);
-  useLayoutEffect(() => () => show(id, null), [show, id]);
+  useLayoutEffect(
+    () => setState((layers) => new Map(layers).set(id, { ...layer, scheme }), true),
+    [setState, id, scheme, layer],
+  );
+  useLayoutEffect(
+    () => () => setState((layers) => new Map([...layers].filter(([key]) => key !== id)), true),
+    [setState, id],
+  );
   return null;
 }

@@ -2,23 +2,19 @@ import { BlurView } from 'expo-blur';
 import { memo, useEffect, useState } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import { SchemeContext, size, space, themed, type Scheme } from '@/theme';
+import { SchemeContext, size, space, themed } from '@/theme';
 import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
+import type { DragProps } from './DragToDismiss';
 import { HoldContext } from './hold';
+import { topOf, useLayers } from './layers';
 import { glide } from './motion';
-import { SheetPanel, type SheetContent } from './SheetPanel';
+import { SheetPanel } from './SheetPanel';
 
 const TRAVEL = 480;
-
-export interface Layer extends SheetContent {
-  id: string;
-  scheme: Scheme;
-  /** `onClose` asks a question first, so the sheet does not slide away. */
-  asksFirst?: boolean;
-  onClose(): void;
-}
 
 const Backdrop = memo(function Backdrop(props: { drop: Animated.Value; onPress(): void }) {
   const opacity = props.drop.interpolate({ inputRange: [0, TRAVEL], outputRange: [1, 0] });
@@ -30,19 +26,36 @@ const Backdrop = memo(function Backdrop(props: { drop: Animated.Value; onPress()
   );
 });
 
-/** Shows the last of `layers`. The others keep their state beneath it. */
-export function SheetStage({ layers, visible }: { layers: readonly Layer[]; visible: boolean }) {
+/** Only this is drawn again while a sheet's content changes. */
+function LayerPanel({ id, ...panel }: DragProps & { id: string; isCovered: boolean }) {
+  const layer = useStore(useLayers(), (layers) => layers.get(id));
+  if (!layer) return null;
+  return (
+    <SchemeContext value={layer.scheme}>
+      <SheetPanel {...layer} {...panel} />
+    </SchemeContext>
+  );
+}
+
+/** Shows the latest sheet. The others keep their state beneath it. */
+export function SheetStage({ visible }: { visible: boolean }) {
+  const layers = useLayers();
+  const ids = useStore(
+    layers,
+    useShallow((open) => [...open.keys()]),
+  );
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + space[4];
   const [isHeld, setHeld] = useState(false);
   const [drop] = useState(() => new Animated.Value(TRAVEL));
-  const top = layers.at(-1);
-  useEffect(() => glide(drop, 0).start(), [drop, top?.id]);
+  const title = useStore(layers, (open) => topOf(open)?.title);
+  const topId = ids.at(-1);
+  useEffect(() => glide(drop, 0).start(), [drop, topId]);
 
   const onDrag = useSteadyCallback((distance: number) => drop.setValue(distance));
   const onRelease = useSteadyCallback((dismisses: boolean) => {
-    const leaving = dismisses && !isHeld ? top : undefined;
-    if (leaving && layers.length === 1 && !leaving.asksFirst) {
+    const leaving = dismisses && !isHeld ? topOf(layers.getState()) : undefined;
+    if (leaving && ids.length === 1 && !leaving.asksFirst) {
       glide(drop, TRAVEL).start(() => leaving.onClose());
     } else {
       glide(drop, 0).start();
@@ -57,7 +70,7 @@ export function SheetStage({ layers, visible }: { layers: readonly Layer[]; visi
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={top?.title}
+      aria-label={title}
       onRequestClose={dismiss}
     >
       <Backdrop drop={drop} onPress={dismiss} />
@@ -67,15 +80,14 @@ export function SheetStage({ layers, visible }: { layers: readonly Layer[]; visi
           style={[styles.column, { transform: [{ translateY: drop }] }]}
         >
           <HoldContext value={setHeld}>
-            {layers.map((layer) => (
-              <SchemeContext key={layer.id} value={layer.scheme}>
-                <SheetPanel
-                  {...layer}
-                  isCovered={layer !== top}
-                  onDrag={onDrag}
-                  onRelease={onRelease}
-                />
-              </SchemeContext>
+            {ids.map((id) => (
+              <LayerPanel
+                key={id}
+                id={id}
+                isCovered={id !== topId}
+                onDrag={onDrag}
+                onRelease={onRelease}
+              />
             ))}
           </HoldContext>
         </Animated.View>
