@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useOffline } from '@/stores/connection';
@@ -33,7 +34,7 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button(props: ButtonProps) {
+export const Button = memo(function Button(props: ButtonProps) {
   const { label, look = 'primary', icon, compact, pending = false, needsConnection } = props;
   const styles = useStyles();
   const palette = usePalette();
@@ -62,7 +63,7 @@ export function Button(props: ButtonProps) {
       </Txt>
     </Touchable>
   );
-}
+});
 
 const useStyles = themed((palette) => ({
   button: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { corner, usePalette, type Tone } from '@/theme';
@@ -14,7 +15,7 @@ function initials(name: string): string {
 }
 
 /** The tinted tile that leads a row: an icon, or a person's initials. */
-export function Emblem({ tone = 'green', size = 40, ...content }: EmblemProps) {
+export const Emblem = memo(function Emblem({ tone = 'green', size = 40, ...content }: EmblemProps) {
   const backgroundColor = usePalette()[`${tone}Tint`];
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor }]}>
@@ -27,7 +28,7 @@ export function Emblem({ tone = 'green', size = 40, ...content }: EmblemProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.control },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { corner, size, themed, usePalette } from '@/theme';
@@ -18,7 +19,7 @@ interface RoundButtonProps {
   disabled?: boolean;
 }
 
-export function RoundButton(props: RoundButtonProps) {
+export const RoundButton = memo(function RoundButton(props: RoundButtonProps) {
   const { icon, label, look = 'outlined', badge, pending, disabled } = props;
   const styles = useStyles();
   const palette = usePalette();
@@ -43,7 +44,7 @@ export function RoundButton(props: RoundButtonProps) {
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = themed((palette) => ({
   button: {

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useWords } from '@/i18n/Words';
 import { corner, size, space, themed } from '@/theme';
+import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -20,31 +21,42 @@ interface StepperProps {
   children: ReactNode;
 }
 
+interface StepButtonProps {
+  direction: 'decrease' | 'increase';
+  label: string;
+  isAtLimit: boolean;
+  onStep(sign: number): void;
+}
+
+const StepButton = memo(function StepButton({
+  direction,
+  label,
+  isAtLimit,
+  onStep,
+}: StepButtonProps) {
+  const { t } = useWords();
+  const isUp = direction === 'increase';
+  return (
+    <Touchable
+      label={t(`common.${direction}`, { label })}
+      disabled={isAtLimit}
+      onPress={() => onStep(isUp ? 1 : -1)}
+      style={useStyles().button}
+    >
+      <Icon name={isUp ? 'add' : 'remove'} colour={isAtLimit ? 'outline' : 'heading'} />
+    </Touchable>
+  );
+});
+
 export function Stepper(props: StepperProps) {
   const { label, value, step, min = -Infinity, max = Infinity, onChange, children } = props;
-  const { t } = useWords();
   const styles = useStyles();
-
-  const button = (direction: 'decrease' | 'increase', next: number) => {
-    const target = Math.min(max, Math.max(min, next));
-    return (
-      <Touchable
-        label={t(`common.${direction}`, { label })}
-        disabled={target === value}
-        onPress={() => onChange(target)}
-        style={styles.button}
-      >
-        <Icon
-          name={direction === 'increase' ? 'add' : 'remove'}
-          colour={target === value ? 'outline' : 'heading'}
-        />
-      </Touchable>
-    );
-  };
-
+  const onStep = useSteadyCallback((sign: number) =>
+    onChange(Math.min(max, Math.max(min, value + sign * step))),
+  );
   return (
     <View role="group" aria-label={label} style={styles.track}>
-      {button('decrease', value - step)}
+      <StepButton direction="decrease" label={label} isAtLimit={value <= min} onStep={onStep} />
       <View style={styles.value} aria-live="polite">
         {typeof children === 'string' ? (
           <Txt kind={children.length > 7 ? 'label' : 'heading'} centred tabular>
@@ -54,7 +66,7 @@ export function Stepper(props: StepperProps) {
           children
         )}
       </View>
-      {button('increase', value + step)}
+      <StepButton direction="increase" label={label} isAtLimit={value >= max} onStep={onStep} />
     </View>
   );
 }

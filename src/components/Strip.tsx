@@ -16,6 +16,8 @@ import { Txt } from './Txt';
 const LABELLED_HOURS = ['00', '06', '12', '18'];
 const LABEL_WIDTH = 28;
 
+const Shape = memo(Path);
+
 const HourLabels = memo(function HourLabels(window: Interval) {
   const { timeZone } = useWords();
   const first = dayOf(window.start, timeZone);
@@ -71,14 +73,18 @@ export function Strip({ window, runs, now, selection }: StripProps) {
         viewBox={`0 0 ${STRIP.width} ${STRIP.height}`}
         preserveAspectRatio="none"
       >
-        <Path d={solidBars(window, runsIn('free'))} fill={palette.stripFree} />
-        <Path d={stripedBars(window, runsIn('blocked'))} fill={palette.stripBooked} />
-        <Path d={solidBars(window, own)} fill={palette.blue} />
-        <Path d={solidBars(window, runsIn('booked'))} fill={palette.stripBooked} />
-        <Path d={solidBars(window, [{ ...window, end: now }])} fill={palette.card} opacity={0.62} />
-        <Path d={ticks} stroke={palette.card} strokeWidth={0.5} opacity={0.6} />
-        <Path d={frame} fill={palette.card} fillRule="evenodd" />
-        {holdsInstant(window, now) && <Path d={marker} stroke={palette.heading} strokeWidth={2} />}
+        <Shape d={solidBars(window, runsIn('free'))} fill={palette.stripFree} />
+        <Shape d={stripedBars(window, runsIn('blocked'))} fill={palette.stripBooked} />
+        <Shape d={solidBars(window, own)} fill={palette.blue} />
+        <Shape d={solidBars(window, runsIn('booked'))} fill={palette.stripBooked} />
+        <Shape
+          d={solidBars(window, [{ ...window, end: now }])}
+          fill={palette.card}
+          opacity={0.62}
+        />
+        <Shape d={ticks} stroke={palette.card} strokeWidth={0.5} opacity={0.6} />
+        <Shape d={frame} fill={palette.card} fillRule="evenodd" />
+        {holdsInstant(window, now) && <Shape d={marker} stroke={palette.heading} strokeWidth={2} />}
       </Svg>
       <HourLabels start={window.start} end={window.end} />
     </View>

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { corner, space, usePalette, type Tone } from '@/theme';
 
 import { Txt } from './Txt';
 
-export function Tag({ label, tone }: { label: string; tone: Tone }) {
+export const Tag = memo(function Tag({ label, tone }: { label: string; tone: Tone }) {
   const backgroundColor = usePalette()[`${tone}Tint`];
   return (
     <Txt
@@ -17,7 +18,7 @@ export function Tag({ label, tone }: { label: string; tone: Tone }) {
       {label}
     </Txt>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

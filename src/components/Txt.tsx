@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { textStyles, themed, usePalette, type ColourName } from '@/theme';
@@ -12,7 +13,14 @@ export interface TxtProps extends TextProps {
   tabular?: boolean;
 }
 
-export function Txt({ kind = 'body', colour, centred, tabular, style, ...text }: TxtProps) {
+export const Txt = memo(function Txt({
+  kind = 'body',
+  colour,
+  centred,
+  tabular,
+  style,
+  ...text
+}: TxtProps) {
   const styles = useStyles();
   const palette = usePalette();
   return (
@@ -28,7 +36,7 @@ export function Txt({ kind = 'body', colour, centred, tabular, style, ...text }:
       ]}
     />
   );
-}
+});
 
 const useStyles = themed((palette) => ({
   display: { ...textStyles.display, color: palette.heading },

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { notBlocked } from '@domain/booking/checks';
 import { offsetLabel } from '@domain/time/labels';
 import { offsetAt } from '@domain/time/zone';
@@ -19,7 +21,7 @@ export function BlockNote() {
 }
 
 /** Says whose clock the times are on, when the phone's shows another time. */
-export function ZoneNote() {
+export const ZoneNote = memo(function ZoneNote() {
   const { t } = useWords();
   const { city, timeZone } = useBuilding().condo;
   const now = useNow();
@@ -32,4 +34,4 @@ export function ZoneNote() {
       </Column>
     </Row>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
 import { horizon } from '@domain/booking/availability';
@@ -23,7 +23,7 @@ import { useChargerRows, type ChargerRow } from './useChargerRows';
 
 /** Reserve needs the next day for slots past midnight, and it makes turning the page instant. */
 function KeepLoaded({ day }: { day: string }) {
-  useOccupancy(day);
+  useOccupancy(useDeferredValue(day));
   return null;
 }
 

@@ -14,7 +14,6 @@ import { dayInterval } from '@domain/time/zone';
 import { Panel } from '@/components/Panel';
 import { Pill } from '@/components/Pill';
 import { Strip } from '@/components/Strip';
-import { Switcher } from '@/components/Switcher';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
@@ -26,7 +25,8 @@ import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
 import { CellGrid } from './CellGrid';
 import { ChargerHeading } from './ChargerHeading';
-import { QUARTERS, quarterInterval, quarterOf, type Quarter } from './quarters';
+import { QUARTERS, firstBookableFrom, quarterInterval, quarterOf, type Quarter } from './quarters';
+import { QuarterSwitcher } from './QuarterSwitcher';
 
 interface ChargerCardProps {
   charger: SitedCharger;
@@ -44,15 +44,15 @@ export const ChargerCard = memo(function ChargerCard(props: ChargerCardProps) {
   const { now, timeZone } = setting;
   const { t, format, today } = useWords();
   const isOffline = useOffline();
-  const [chosen, setChosen] = useState<{ day: Day; quarter: Quarter }>();
+  const [chosenQuarter, showQuarter] = useState<Quarter>();
   const strip = useRef<View>(null);
 
   const window = dayInterval(day, timeZone);
   const spans = stillLive(occupancy?.spans ?? [], now);
   const runs = runsOf(setting, window, { charger, spans, stays: occupancy?.stays, isMine });
   const free = bookableRuns(setting, runs);
-  const firstBookable = free[0]?.start ?? Math.max(now, window.start);
-  const quarter = chosen?.day === day ? chosen.quarter : quarterOf(firstBookable, timeZone);
+  // Turning the day keeps the part of it that is shown, so that evenings are easy to compare.
+  const quarter = chosenQuarter ?? quarterOf(firstBookableFrom(free, day, setting), timeZone);
 
   const speak = ({ state, start, end }: Run) =>
     t('common.spokenRun', {
@@ -84,7 +84,7 @@ export const ChargerCard = memo(function ChargerCard(props: ChargerCardProps) {
     strip.current?.measureInWindow((left, _top, width) => {
       // A key press has no position, and leaves the quarter as it is.
       const touched = pageX > 0 && QUARTERS[Math.floor(((pageX - left) / width) * QUARTERS.length)];
-      if (touched) setChosen({ day, quarter: touched });
+      if (touched) showQuarter(touched);
     });
   }
 
@@ -119,15 +119,7 @@ export const ChargerCard = memo(function ChargerCard(props: ChargerCardProps) {
       </View>
       {isOpen && (
         <View style={styles.cells}>
-          <Switcher
-            label={t('availability.partOfDay')}
-            options={QUARTERS.map((value) => ({
-              value,
-              label: t(`availability.quarter.${value}`),
-            }))}
-            value={quarter}
-            onChange={(value) => setChosen({ day, quarter: value })}
-          />
+          <QuarterSwitcher value={quarter} onChange={showQuarter} />
           <CellGrid
             charger={charger}
             setting={setting}

@@ -50,6 +50,7 @@ function ReserveSheet({ request, first }: { request: ReserveRequest; first: Site
     booking.clearFailure();
     draft.change(changes);
   });
+  const confirm = useSteadyCallback(() => booking.run(selection));
   const setStart = useSteadyCallback((start: number) => change({ start }));
   const setDuration = useSteadyCallback((durationMin: number) => change({ durationMin }));
 
@@ -66,7 +67,7 @@ function ReserveSheet({ request, first }: { request: ReserveRequest; first: Site
           disabled={showsBreach}
           needsConnection
           pending={booking.pending}
-          onPress={() => booking.run(selection)}
+          onPress={confirm}
         />
       }
     >

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { horizon } from '@domain/booking/availability';
 import { maxKwh } from '@domain/booking/chargers';
@@ -34,6 +34,7 @@ export function SlotSummary({ draft, graceMin, onMove }: SlotSummaryProps) {
   const { slot, selection, situation } = draft;
   const { t, format, timeZone, today } = useWords();
   const [isChoosingDay, setChoosingDay] = useState(false);
+  const chooseDay = useCallback(() => setChoosingDay(true), []);
 
   const deadline = checkInDeadline(slot, graceMin);
   const window = format.times({ start: checkInOpensAt(slot), end: deadline });
@@ -49,11 +50,7 @@ export function SlotSummary({ draft, graceMin, onMove }: SlotSummaryProps) {
             {`${t('reserve.checkInWindow', { window })} · ${t('reserve.upToKwh', { kWh })}`}
           </Txt>
         </Column>
-        <RoundButton
-          icon="calendar-outline"
-          label={t('common.chooseDay')}
-          onPress={() => setChoosingDay(true)}
-        />
+        <RoundButton icon="calendar-outline" label={t('common.chooseDay')} onPress={chooseDay} />
       </Row>
       {isChoosingDay && (
         <DaySheet
