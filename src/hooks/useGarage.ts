@@ -8,11 +8,9 @@ import { useNow } from '@/stores/clock';
 
 import { useAction } from './useAction';
 import { useBuilding } from './useBuilding';
-import { useLiveDocument, useLiveList, type Live } from './useLive';
+import { useLiveList, type Live } from './useLive';
 import { useRequestIds } from './useRequestIds';
 import { useServices } from './useServices';
-
-export const useChargerCode = (chargerId: string) => useLiveDocument(garage.chargerCode(chargerId));
 
 /** The code of one charger, or of them all. */
 export function useChargerCodes(chargerId?: string) {

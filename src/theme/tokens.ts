@@ -87,7 +87,7 @@ export const shadow = {
   glow: '0 6px 16px rgba(4, 120, 87, 0.35)',
 };
 
-export const font = {
+const font = {
   regular: 'Figtree_400Regular',
   semibold: 'Figtree_600SemiBold',
   bold: 'Figtree_700Bold',

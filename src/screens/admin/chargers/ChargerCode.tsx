@@ -6,7 +6,7 @@ import type { Charger } from '@domain/model/building';
 import { Column } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
 import { Txt } from '@/components/Txt';
-import { useChargerCode } from '@/hooks/useGarage';
+import { useChargerCodes } from '@/hooks/useGarage';
 import { useWords } from '@/i18n/Words';
 import { corner, space, themed, usePalette } from '@/theme';
 
@@ -15,8 +15,8 @@ export function ChargerCode({ charger: { id, label } }: { charger: Charger }) {
   const styles = useStyles();
   const { ink, paper } = usePalette();
   return (
-    <Loaded resource={useChargerCode(id)} panels={1}>
-      {(code) =>
+    <Loaded resource={useChargerCodes(id)} panels={1}>
+      {([code]) =>
         code && (
           <Column gap={1} style={styles.code}>
             <View

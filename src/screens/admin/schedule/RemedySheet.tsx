@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { LIMITS, requiredText } from '@domain/contract/fields';
 import type { Reservation } from '@domain/model/reservations';
+import { isCountedNoShow } from '@domain/reports/noShows';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Input } from '@/components/Input';
@@ -16,10 +17,11 @@ export type Remedy = 'cancelReservation' | 'endReservation' | 'excuseNoShow';
 const WITH_REASON = v.object({ reason: requiredText(LIMITS.note) });
 const NO_FIELDS = v.object({});
 
-export function remedyFor({ status, provisional, excused }: Reservation): Remedy | null {
+export function remedyFor(reservation: Reservation): Remedy | null {
+  const { status, provisional } = reservation;
   if (status === 'booked' && !provisional) return 'cancelReservation';
   if (status === 'active') return 'endReservation';
-  return status === 'no_show' && !excused ? 'excuseNoShow' : null;
+  return isCountedNoShow(reservation) ? 'excuseNoShow' : null;
 }
 
 interface RemedySheetProps {
