@@ -1,11 +1,11 @@
-import type { Language } from '../model/people';
-import { dayLabel, timeLabel } from '../time/labels';
-import type { Instant } from '../time/units';
-import { dayOf } from '../time/zone';
 import { en } from './locales/en';
 import { pt } from './locales/pt';
 import type { NoticeContent, Place, Topic } from './topics';
 import type { NoticeText, Wording } from './wording';
+import type { Language } from '../model/people';
+import { dayLabel, timeLabel } from '../time/labels';
+import type { Instant } from '../time/units';
+import { dayOf } from '../time/zone';
 
 const WORDINGS: Record<Language, Wording> = { en, pt };
 

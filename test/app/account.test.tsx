@@ -6,9 +6,9 @@ import { startBugsnag } from '@/services/bugsnag';
 import { Failed } from '@/services/failure';
 import { loadSaved } from '@/services/savedData';
 
-import { aCharger, aUser } from '../support/records';
 import { press, setOnline, settle } from './support/actions';
 import { launch } from './support/launch';
+import { aCharger, aUser } from '../support/records';
 
 const mockReports = [];
 jest.mock('@bugsnag/delivery-expo', () => () => ({

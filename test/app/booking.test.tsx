@@ -7,10 +7,10 @@ import * as grid from '@domain/booking/grid';
 import { spanOf } from '@domain/booking/lifecycle';
 import { HOUR } from '@domain/time/units';
 
-import { aCharger, aReservation } from '../support/records';
-import { at } from '../support/time';
 import { press, settle } from './support/actions';
 import { launch, refusing, requestsTo } from './support/launch';
+import { aCharger, aReservation } from '../support/records';
+import { at } from '../support/time';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

@@ -8,10 +8,10 @@ import { Linking } from 'react-native';
 import { spanOf } from '@domain/booking/lifecycle';
 import { MINUTE } from '@domain/time/units';
 
-import { aMembership, aReservation } from '../support/records';
-import { at } from '../support/time';
 import { press, setOnline, settle } from './support/actions';
 import { launch, refusing, requestsTo } from './support/launch';
+import { aMembership, aReservation } from '../support/records';
+import { at } from '../support/time';
 
 jest.mock('expo-camera', () => ({ CameraView: () => null, useCameraPermissions: jest.fn() }));
 jest.mock('expo-crypto', () => ({

@@ -5,8 +5,6 @@ import { HOUR } from '@domain/time/units';
 
 import { SIGNED_OUT, useSession } from '@/stores/session';
 
-import { aCharger, aCondominium, aMembership, aReservation, aUser } from '../support/records';
-import { ZONE, at } from '../support/time';
 import { press, settle } from './support/actions';
 import { launch } from './support/launch';
 import {
@@ -16,6 +14,8 @@ import {
   setNotificationChannelAsync,
   system,
 } from './support/notifications';
+import { aCharger, aCondominium, aMembership, aReservation, aUser } from '../support/records';
+import { ZONE, at } from '../support/time';
 
 const tonight = aReservation(at('18:00'));
 const atWork = aReservation(at('Wed 09:00'), 60, { condoId: 'tower', chargerId: 't1' });

@@ -10,10 +10,10 @@ import { HOUR } from '@domain/time/units';
 
 import { Failed } from '@/services/failure';
 
-import { aCharger, aCondominium, aMembership, aReservation } from '../support/records';
-import { at } from '../support/time';
 import { fill, press, settle } from './support/actions';
 import { launch, refusing } from './support/launch';
+import { aCharger, aCondominium, aMembership, aReservation } from '../support/records';
+import { at } from '../support/time';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));

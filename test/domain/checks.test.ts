@@ -7,10 +7,10 @@ import { lasting } from '@domain/time/intervals';
 import { DAY } from '@domain/time/units';
 import { instantAt } from '@domain/time/zone';
 
-import { aStation } from '../support/records';
-import { at } from '../support/time';
 import { canBeBooked } from './support/reference';
 import { aSitedCharger, aSituation, aSpan, situations, slotsFrom } from './support/situations';
+import { aStation } from '../support/records';
+import { at } from '../support/time';
 
 const reasonFor = (facts, start, minutes = 60) =>
   findBreach(aSituation(facts), lasting(at(start), minutes))?.reason ?? 'accepted';

@@ -6,10 +6,10 @@ import { cellsOf } from '@domain/time/intervals';
 import { DAY } from '@domain/time/units';
 import { clockOf, dayInterval, dayOf } from '@domain/time/zone';
 
-import { aStation } from '../support/records';
-import { ZONE, at } from '../support/time';
 import { isFreeMinute } from './support/reference';
 import { aSitedCharger, aSituation, aSpan, situations } from './support/situations';
+import { aStation } from '../support/records';
+import { ZONE, at } from '../support/time';
 
 const TUESDAY = dayInterval('2027-06-08', ZONE);
 const outline = (runs) =>

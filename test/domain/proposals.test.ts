@@ -4,7 +4,6 @@ import { propose } from '@domain/booking/proposals';
 import { lasting } from '@domain/time/intervals';
 import { MINUTE, SLOT } from '@domain/time/units';
 
-import { at } from '../support/time';
 import { canBeBooked } from './support/reference';
 import {
   aSitedCharger,
@@ -14,6 +13,7 @@ import {
   situations,
   spansFrom,
 } from './support/situations';
+import { at } from '../support/time';
 
 const CHARGERS = [
   aSitedCharger({ id: 'c3', label: 'C', connector: 'ccs2' }),

@@ -5,7 +5,8 @@ import { bookedShare, leadingSpan } from '@domain/reports/occupancy';
 import { sumUsage } from '@domain/reports/usage';
 import { DAY, MINUTE } from '@domain/time/units';
 
-import { aCharger, aMembership, aReservation, aStation, someRules } from '../support/records';
+import { aSitedCharger } from './support/situations';
+import { aCharger, aMembership, aReservation, someRules } from '../support/records';
 import { ZONE, at } from '../support/time';
 
 const setting = { now: at('14:20'), timeZone: ZONE, rules: someRules() };
@@ -133,10 +134,8 @@ describe('demand', () => {
 });
 
 describe('today', () => {
-  const sited = (changes = {}) => ({ ...aCharger(changes), station: aStation() });
-
   test('the booked share has finished stays, but no offers, overdue bookings or closed time', () => {
-    const closed = sited({
+    const closed = aSitedCharger({
       closures: [{ start: at('00:00'), end: at('04:00'), reason: 'Service' }],
     });
     const spans = [aReservation(at('14:00')), anOffer(at('16:00')), aReservation(at('21:00'), 240)];
@@ -145,7 +144,9 @@ describe('today', () => {
       spans: spans.map(spanOf),
       stays: [{ start: at('08:00'), end: at('10:00') }],
     };
-    expect(bookedShare(setting, [closed, sited({ id: 'c2', active: false })], [day])).toBe(5 / 20);
+    expect(bookedShare(setting, [closed, aSitedCharger({ id: 'c2', active: false })], [day])).toBe(
+      5 / 20,
+    );
     expect(bookedShare(setting, [], [])).toBe(0);
   });
 

@@ -6,9 +6,9 @@ import { dayLabel, durationLabel, timeLabel } from '@domain/time/labels';
 import { MINUTE } from '@domain/time/units';
 import { clockOf, dayInterval, dayOf, instantAt, isTimeZone, shiftMonth } from '@domain/time/zone';
 
-import { ZONE } from '../support/time';
 import { wallClock } from './support/reference';
 import { places } from './support/situations';
+import { ZONE } from '../support/time';
 
 const labelsOn = (day, zone) =>
   cellsOf(dayInterval(day, zone)).map(({ start }) => timeLabel(start, zone));

@@ -1,5 +1,5 @@
 import { nextOccurrence, usualDuration } from '@domain/booking/again';
-import { cancellable, spanOf } from '@domain/booking/lifecycle';
+import { cancellable } from '@domain/booking/lifecycle';
 import {
   cameOnTime,
   canChange,
@@ -10,21 +10,15 @@ import {
 } from '@domain/booking/turn';
 import { isEarlyFor, justMissedAt, walkUpStart } from '@domain/booking/walkUp';
 
-import { aCharger, aMembership, aReservation, aStation, someRules } from '../support/records';
-import { ZONE, at } from '../support/time';
+import { aSitedCharger, aSituation, aSpan } from './support/situations';
+import { aMembership, aReservation } from '../support/records';
+import { at } from '../support/time';
 
-const span = (start, minutes = 60, changes = {}) =>
-  spanOf(aReservation(at(start), minutes, changes));
+const span = (start, minutes = 60, changes = {}) => aSpan(at(start), minutes, changes);
 const charging = (start, minutes = 60) =>
   span(start, minutes, { status: 'active', checkInAt: at(start) });
 
-const standing = (now, holds = [], rules = {}) => ({
-  now: at(now),
-  timeZone: ZONE,
-  rules: someRules(rules),
-  membership: aMembership({ holds }),
-  blockedUntil: null,
-});
+const standing = (now, holds = [], rules = {}) => aSituation({ now: at(now), holds, rules });
 
 test.each([
   ['17:49:59', span('18:00'), 'waiting', true],
@@ -63,7 +57,7 @@ test('an overstay holds up only the slots that it could reach', () => {
 test('a move offers empty chargers that are free throughout, the same connector first', () => {
   const on = (id, changes = {}, spans = []) => ({
     ...standing('18:05'),
-    charger: { ...aCharger({ id, ...changes }), station: aStation() },
+    charger: aSitedCharger({ id, ...changes }),
     spans,
   });
   const situations = [

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { spanOf } from '@domain/booking/lifecycle';
 import { findWishBreach } from '@domain/booking/proposals';
 import { wishOf } from '@domain/booking/queue';
 import {
@@ -15,19 +14,12 @@ import {
 } from '@domain/booking/wishes';
 import { nextBoundary } from '@domain/time/units';
 
-import { aCharger, aMembership, aReservation, aStation, someRules } from '../support/records';
+import { aSitedCharger, aSituation, aSpan } from './support/situations';
+import { aMembership, someRules } from '../support/records';
 import { ZONE, at } from '../support/time';
 
 const need = { durationMin: 60, connector: null };
 const wish = (from, to) => ({ ...need, earliestStart: at(from), latestEnd: at(to) });
-const charger = (changes = {}) => aCharger({ station: aStation(), ...changes });
-const standingAt = (now, rules = {}, timeZone = ZONE) => ({
-  now,
-  timeZone,
-  rules: someRules(rules),
-  membership: aMembership(),
-  blockedUntil: null,
-});
 
 test.each([
   ['soon', '14:20', '14:30', 'Wed 14:30'],
@@ -38,7 +30,9 @@ test.each([
   ['tonight', '01:10', '01:15', '08:00'],
   ['tomorrow', '23:50', 'Wed 08:00', 'Thu 00:00'],
 ])('"%s" at %s runs from %s to %s', (preset, now, from, to) => {
-  expect({ ...need, ...presetWindow(preset, standingAt(at(now)), need) }).toEqual(wish(from, to));
+  expect({ ...need, ...presetWindow(preset, aSituation({ now: at(now) }), need) }).toEqual(
+    wish(from, to),
+  );
 });
 
 test('a preset is never refused, at any hour, length or horizon', () => {
@@ -51,7 +45,7 @@ test('a preset is never refused, at any hour, length or horizon', () => {
   });
   fc.assert(
     fc.property(cases, ({ preset, now, timeZone, durationMin, advanceDays }) => {
-      const standing = standingAt(now, { advanceDays, maxDurationMin: 1440 }, timeZone);
+      const standing = aSituation({ now, timeZone, rules: { advanceDays, maxDurationMin: 1440 } });
       const window = presetWindow(preset, standing, { ...need, durationMin });
       expect(window.earliestStart).toBeGreaterThanOrEqual(nextBoundary(now));
       expect(findWishBreach(standing, { ...need, durationMin, ...window })).toBeNull();
@@ -63,7 +57,9 @@ test('a preset is never refused, at any hour, length or horizon', () => {
 test('the running cell is left out, and a past window is still called past', () => {
   const now = at('14:20');
   expect(fromNextBoundary(wish('13:00', '18:00'), now)).toEqual(wish('14:30', '18:00'));
-  expect(findWishBreach(standingAt(now), fromNextBoundary(wish('09:00', '11:00'), now))).toEqual({
+  expect(
+    findWishBreach(aSituation({ now }), fromNextBoundary(wish('09:00', '11:00'), now)),
+  ).toEqual({
     reason: 'window_passed',
   });
 });
@@ -74,17 +70,17 @@ test('the queue asks for exactly what Smart reservation could not find', () => {
 });
 
 test('only connectors in service are offered, and only when there is a choice', () => {
-  const broken = charger({ connector: 'gbt', active: false });
-  const fast = charger({ connector: 'ccs2' });
-  expect(connectorChoices([charger(), broken])).toEqual([]);
-  expect(connectorChoices([fast, charger(), broken])).toEqual(['type2', 'ccs2']);
+  const broken = aSitedCharger({ connector: 'gbt', active: false });
+  const fast = aSitedCharger({ connector: 'ccs2' });
+  expect(connectorChoices([aSitedCharger(), broken])).toEqual([]);
+  expect(connectorChoices([fast, aSitedCharger(), broken])).toEqual(['type2', 'ccs2']);
 });
 
 test('the usual need follows the last charge, within what the building has today', () => {
   const membership = aMembership({ lastDurationMin: 480, lastConnector: 'ccs2' });
   const needAmong = (...chargers) => usualNeed({ membership, rules: someRules(), chargers });
-  expect(needAmong(charger())).toEqual({ durationMin: 240, connector: null });
-  expect(needAmong(charger(), charger({ connector: 'ccs2' })).connector).toBe('ccs2');
+  expect(needAmong(aSitedCharger())).toEqual({ durationMin: 240, connector: null });
+  expect(needAmong(aSitedCharger(), aSitedCharger({ connector: 'ccs2' })).connector).toBe('ccs2');
 });
 
 test('rejoining keeps times that are still ahead, and renews those that are not', () => {
@@ -98,8 +94,7 @@ test('rejoining keeps times that are still ahead, and renews those that are not'
 });
 
 test('the daily limit stops a wait only if it is reached on every day of it', () => {
-  const membership = aMembership({ holds: [spanOf(aReservation(at('22:00')))] });
-  const standing = { ...standingAt(at('14:20')), membership };
+  const standing = aSituation({ now: at('14:20'), holds: [aSpan(at('22:00'))] });
   const until = (time) => ({ ...need, earliestStart: null, latestStart: at(time) });
   expect(limitOnWait(standing, until('23:45'))).toEqual({ reason: 'daily_limit', limit: 1 });
   expect(limitOnWait(standing, until('Wed 00:00'))).toBeNull();

@@ -1,12 +1,7 @@
-import { memberKey } from '@domain/model/collections';
-
+import { membershipOf, ownedBy, stored } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { book } from '../../dev/sandbox/Condo';
-import { having } from '../../functions/src/store/queries';
 import { at } from '../support/time';
-
-const stored = (sandbox, collection, id) =>
-  expect.poll(async () => (await sandbox.server.store.get([collection, id]))[0]);
 
 test('a new name and plate reach the membership, and theme and language are remembered', async ({
   phone,
@@ -27,14 +22,16 @@ test('a new name and plate reach the membership, and theme and language are reme
   await phone.field('Vehicle plate').fill('ana3b45');
   await phone.button('Save').click();
   await expect(phone.text('ANA3B45')).toBeVisible();
-  await stored(sandbox, 'memberships', memberKey(condoId, ana.uid)).toMatchObject({
-    name: 'Ana Souza Lima',
-    plate: 'ANA3B45',
-  });
+  await expect
+    .poll(() => membershipOf(sandbox, condoId, ana))
+    .toMatchObject({
+      name: 'Ana Souza Lima',
+      plate: 'ANA3B45',
+    });
 
   await phone.radio('Dark').click();
   await phone.radio('Português').click();
-  await stored(sandbox, 'users', ana.uid).toMatchObject({ language: 'pt' });
+  await expect.poll(() => stored(sandbox, 'users', ana.uid)).toMatchObject({ language: 'pt' });
   await phone.page.reload();
   await phone.tab('Perfil').click();
   await expect(phone.radio('Escuro')).toBeChecked();
@@ -47,7 +44,7 @@ test('signing out removes the device token and what the phone had saved', async 
   sandbox,
 }) => {
   const { ana, condoId } = building;
-  const devices = () => sandbox.server.store.find(having('deviceTokens', 'userId', ana.uid));
+  const devices = () => ownedBy(sandbox, 'deviceTokens', ana);
   const saved = () => phone.page.evaluate(() => JSON.stringify(localStorage));
   await phone.launchAs(ana, condoId);
   await phone.tab('Profile').click();
@@ -83,7 +80,9 @@ test('the last administrator has to hand over before leaving, which cancels her 
   await phone.button('Book').click();
   await leave();
   await expect(phone.text('You need an invite code')).toBeVisible();
-  await stored(sandbox, 'reservations', reservationId).toMatchObject({ status: 'cancelled' });
+  await expect
+    .poll(() => stored(sandbox, 'reservations', reservationId))
+    .toMatchObject({ status: 'cancelled' });
 });
 
 test('deleting the account ends signed out, and leaves a nameless reservation', async ({
@@ -105,9 +104,11 @@ test('deleting the account ends signed out, and leaves a nameless reservation', 
 
   await expect(phone.text('Your account has been deleted')).toBeVisible();
   await expect(phone.button('Sign in')).toBeVisible();
-  await stored(sandbox, 'users', ana.uid).toBeNull();
-  await stored(sandbox, 'reservations', reservationId).toMatchObject({
-    userId: 'deleted',
-    status: 'cancelled',
-  });
+  await expect.poll(() => stored(sandbox, 'users', ana.uid)).toBeNull();
+  await expect
+    .poll(() => stored(sandbox, 'reservations', reservationId))
+    .toMatchObject({
+      userId: 'deleted',
+      status: 'cancelled',
+    });
 });

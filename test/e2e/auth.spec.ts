@@ -1,13 +1,12 @@
 import { EMAIL_CODE_PAUSE } from '@domain/text/codes';
 
-import { TEST_PASSWORD } from '../../dev/logins';
-import { having } from '../../functions/src/store/queries';
-import { mailTo } from '../support/mailbox';
+import { allHaving } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { signInOverHttp, type Phone } from './support/Phone';
+import { TEST_PASSWORD } from '../../dev/logins';
+import { mailTo } from '../support/mailbox';
 
-const usersAt = (sandbox, email: string) =>
-  sandbox.server.store.find(having('users', 'email', email));
+const usersAt = (sandbox, email: string) => allHaving(sandbox, 'users', 'email', email);
 
 /** The countdown starts once the server has handed the message over. */
 async function codeSentTo(phone: Phone, email: string) {

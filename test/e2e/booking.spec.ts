@@ -1,12 +1,11 @@
+import { allOf } from './support/documents';
+import { expect, test } from './support/fixtures';
 import { book } from '../../dev/sandbox/Condo';
 import { currentPorts } from '../../dev/stack/ports';
 import { at } from '../support/time';
-import { expect, test } from './support/fixtures';
 
 const FREE_RANGE = 'Bay A1, free, 14:30 to 00:00';
 const CONFIRM = 'Confirm reservation';
-
-const reservationsIn = ({ server }) => server.store.find({ collection: 'reservations', where: [] });
 
 test('a free range is booked in two taps, and a neighbour’s grid shows it at once', async ({
   phone,
@@ -23,7 +22,7 @@ test('a free range is booked in two taps, and a neighbour’s grid shows it at o
   await phone.button(CONFIRM).click();
   await expect(phone.role('heading', 'Reservation')).toBeVisible();
   await expect(secondPhone.button('14:30, Booked')).toBeVisible();
-  expect(await reservationsIn(sandbox)).toMatchObject([
+  expect(await allOf(sandbox, 'reservations', building.condoId)).toMatchObject([
     { userId: ana.uid, start: at('14:30'), end: at('15:30') },
   ]);
 
@@ -54,7 +53,7 @@ test('acceptance 4 and 5: an overlap and 300 minutes are named, and cannot be co
   await expect(phone.button(CONFIRM)).toBeDisabled();
   await phone.button('Use 4 h').click();
   await expect(phone.button(CONFIRM)).toBeEnabled();
-  expect(await reservationsIn(sandbox)).toHaveLength(1);
+  expect(await allOf(sandbox, 'reservations', building.condoId)).toHaveLength(1);
 });
 
 test('the loser of a race keeps their inputs and gets the nearest alternative', async ({
@@ -81,10 +80,9 @@ test('the loser of a race keeps their inputs and gets the nearest alternative', 
   await secondPhone.button('Use Bay A2').click();
   await secondPhone.button(CONFIRM).click();
   await expect(secondPhone.role('heading', 'Reservation')).toBeVisible();
-  const holders = (await reservationsIn(sandbox)).map(({ chargerId, userId }) => [
-    chargerId,
-    userId,
-  ]);
+  const holders = (await allOf(sandbox, 'reservations', building.condoId)).map(
+    ({ chargerId, userId }) => [chargerId, userId],
+  );
   expect(Object.fromEntries(holders)).toEqual({
     [c1.chargerId]: ana.uid,
     [c2.chargerId]: bruno.uid,
@@ -105,7 +103,7 @@ test('a booking by keyboard whose reply is lost still opens the reservation', as
   }).toPass({ intervals: [0] });
   await phone.page.keyboard.press('Enter');
   await expect(phone.role('heading', 'Reservation')).toBeVisible();
-  expect(await reservationsIn(sandbox)).toHaveLength(1);
+  expect(await allOf(sandbox, 'reservations', building.condoId)).toHaveLength(1);
 });
 
 test('acceptance 11: offline, even from a cold start, the saved grid is read-only', async ({
@@ -118,11 +116,11 @@ test('acceptance 11: offline, even from a cold start, the saved grid is read-onl
   await phone.launchAs(building.ana, building.condoId);
   await phone.radio('Wednesday 9 June').click();
   await phone.button('15:00, Free').click();
-  await page.context().setOffline(true);
+  await phone.goOffline();
   await expect(phone.button(CONFIRM)).toBeDisabled();
   await phone.button('Close').click();
   await expect(phone.text("You're offline")).toHaveCount(1);
-  await page.context().setOffline(false);
+  await phone.goOnline();
   await expect(phone.text("You're offline")).toHaveCount(0);
 
   // A phone has its bundle, so only the backend is out of reach.
@@ -137,7 +135,7 @@ test('acceptance 11: offline, even from a cold start, the saved grid is read-onl
 
   await page.unroute(isBackend);
   await expect(phone.text("You're offline")).toHaveCount(0, { timeout: 45_000 });
-  expect(await reservationsIn(sandbox)).toHaveLength(1);
+  expect(await allOf(sandbox, 'reservations', building.condoId)).toHaveLength(1);
 });
 
 test.describe('on a phone in Tokyo', () => {

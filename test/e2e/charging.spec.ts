@@ -1,20 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
+import { ownedBy, reservationOf } from './support/documents';
 import { expect, test } from './support/fixtures';
-import type { Phone } from './support/Phone';
+import { typeCode } from './support/steps';
 import { book } from '../../dev/sandbox/Condo';
 import { at } from '../support/time';
-
-const stored = async (sandbox, { reservationId }) =>
-  (await sandbox.server.store.get(['reservations', reservationId]))[0];
-
-const allOf = (sandbox, collection, { uid }) =>
-  sandbox.server.store.find({ collection, where: [['userId', '==', uid]] });
-
-async function typeCode(phone: Phone, code: string, button: string) {
-  await phone.field('Charger code').fill(code);
-  await phone.button(button).click();
-}
 
 test('acceptance 10: a typed check-in, an extension, and check-out in two taps', async ({
   phone,
@@ -50,7 +40,7 @@ test('acceptance 10: a typed check-in, an extension, and check-out in two taps',
   await phone.field('Energy charged').fill('7,4');
   await phone.button('Save').click();
   await expect(phone.text('7.4 kWh')).toBeVisible();
-  expect(await stored(sandbox, made)).toMatchObject({
+  expect(await reservationOf(sandbox, made)).toMatchObject({
     status: 'completed',
     end: at('16:15'),
     checkOutAt: expect.any(Number),
@@ -60,65 +50,6 @@ test('acceptance 10: a typed check-in, an extension, and check-out in two taps',
   await phone.button('Back').click();
   await phone.tab('History').click();
   await expect(phone.button(/Bay A1.*7\.4 kWh/)).toBeVisible();
-});
-
-test('acceptance 7: a no-show frees the slot, and can be disputed', async ({
-  phone,
-  building,
-  sandbox,
-  passTo,
-}) => {
-  const { ana, c1, condoId } = building;
-  const made = await book(ana, c1, at('Wed 10:00'));
-  await passTo(at('Wed 10:10'));
-  await phone.launchAs(ana, condoId);
-  await expect(phone.button('Bay A1, free, 11:00 to 00:00')).toBeVisible();
-  await phone.button('Check in, Bay A1, by 10:15').click();
-
-  await passTo(at('Wed 10:15'));
-  expect(await stored(sandbox, made)).toMatchObject({ status: 'no_show' });
-  await typeCode(phone, c1.code, 'Check in');
-  await expect(phone.text('Check-in closed at 10:15')).toBeVisible();
-  await phone.button('See reservation').click();
-  await expect(phone.text('1 no-show in the last 30 days')).toBeVisible();
-
-  await phone.button('Dispute').click();
-  await phone.field('Note').fill('The lift was stuck.');
-  await phone.button('Send dispute').click();
-  await expect(phone.text('Your dispute is open')).toBeVisible();
-  expect(await allOf(sandbox, 'problems', ana)).toMatchObject([
-    { ...made, kind: 'dispute', note: 'The lift was stuck.', status: 'open' },
-  ]);
-
-  await phone.button('Back').click();
-  await expect(phone.button('Bay A1, free, 10:30 to 00:00')).toBeVisible();
-});
-
-test('acceptance 12: the third no-show stops new bookings, and says until when', async ({
-  phone,
-  building,
-  sandbox,
-  passTo,
-}) => {
-  const { ana, c1, condoId } = building;
-  for (const hour of ['15', '16']) {
-    await book(ana, c1, at(`${hour}:00`));
-    await sandbox.passTo(at(`${hour}:15`));
-  }
-  await book(ana, c1, at('17:00'));
-  await passTo(at('16:20'));
-  await phone.launchAs(ana, condoId);
-  await phone.tab('Reservations').click();
-  await expect(phone.text('2 no-shows in the last 30 days')).toBeVisible();
-
-  await passTo(at('17:15'));
-  const refusal = 'After repeated no-shows, you cannot book until 15 June, 17:15.';
-  await expect(phone.text(refusal)).toBeVisible();
-  await phone.tab('Availability').click();
-  await phone.button('Bay A1, free, 17:30 to 00:00').click();
-  await expect(phone.page.getByRole('dialog').getByText(refusal)).toBeVisible();
-  await expect(phone.button('Confirm reservation')).toBeDisabled();
-  await expect(book(ana, c1, at('18:00'))).rejects.toThrow('blocked');
 });
 
 test('reservations are edited, saved to the calendar and cancelled', async ({
@@ -135,10 +66,11 @@ test('reservations are edited, saved to the calendar and cancelled', async ({
   await phone.expectAccessible();
 
   await phone.button(/^Cancel Thu 10 Jun/).click();
-  expect(await stored(sandbox, thursday)).toMatchObject({ status: 'booked' });
+  await expect(phone.text('Cancel this reservation?')).toBeVisible();
+  expect(await reservationOf(sandbox, thursday)).toMatchObject({ status: 'booked' });
   await phone.button('Cancel reservation').click();
   await expect(phone.button(/^You hold 1 of 2 upcoming/)).toBeVisible();
-  expect(await stored(sandbox, thursday)).toMatchObject({ status: 'cancelled' });
+  expect(await reservationOf(sandbox, thursday)).toMatchObject({ status: 'cancelled' });
 
   await phone.button(/^Your turn is next, Bay A1/).click();
   await expect(phone.text('Check-in opens at 19:50')).toBeVisible();
@@ -147,7 +79,7 @@ test('reservations are edited, saved to the calendar and cancelled', async ({
   await phone.radio('2 h').click();
   await phone.button('Save changes').click();
   await expect(phone.text('Check out by 22:00')).toBeVisible();
-  expect(await stored(sandbox, tonight)).toMatchObject({ end: at('22:00') });
+  expect(await reservationOf(sandbox, tonight)).toMatchObject({ end: at('22:00') });
 
   const saving = phone.page.waitForEvent('download');
   await phone.button('Add to calendar').click();
@@ -185,7 +117,7 @@ test('the code of a free charger books it and checks in, up to the next driver',
   await expect(phone.text('From now until 15:00')).toBeVisible();
   await phone.button('Book and check in').click();
   await expect(phone.text('Check out by 15:00')).toBeVisible();
-  expect(await allOf(sandbox, 'reservations', ana)).toMatchObject([
+  expect(await ownedBy(sandbox, 'reservations', ana)).toMatchObject([
     { chargerId: c2.chargerId, status: 'active', start: at('14:15'), end: at('15:00') },
   ]);
 });
@@ -215,10 +147,10 @@ test('an occupied bay is reported, and the chosen charger’s code confirms the 
   await typeCode(phone, c2.code, 'Move here');
 
   await expect(phone.text('Your report is open')).toBeVisible();
-  expect(await allOf(sandbox, 'problems', ana)).toMatchObject([
+  expect(await ownedBy(sandbox, 'problems', ana)).toMatchObject([
     { kind: 'occupied', chargerId: c1.chargerId },
   ]);
-  expect(await stored(sandbox, made)).toMatchObject({
+  expect(await reservationOf(sandbox, made)).toMatchObject({
     status: 'active',
     chargerId: c2.chargerId,
     start: at('15:00'),

@@ -1,5 +1,6 @@
 import { DAY } from '@domain/time/units';
 
+import { allHaving, reservationOf } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { Story } from '../../dev/seed/story';
 import { at } from '../support/time';
@@ -30,9 +31,7 @@ test('History pages, filters, takes a missing kWh and books a time again', async
   await phone.page.getByRole('dialog').getByRole('textbox').fill('14,2');
   await phone.button('Save').click();
   await expect(practices).toContainText('44kWh entered');
-  expect(await sandbox.server.store.get(['reservations', unmetered.reservationId])).toMatchObject([
-    { kWh: 14.2 },
-  ]);
+  expect(await reservationOf(sandbox, unmetered)).toMatchObject({ kWh: 14.2 });
 
   await practices.hover();
   await expect(async () => {
@@ -48,8 +47,7 @@ test('History pages, filters, takes a missing kWh and books a time again', async
   await phone.button(/^Book again: /).click();
   await phone.button('Confirm reservation').click();
   await expect(phone.role('heading', 'Reservation')).toBeVisible();
-  const booked = { collection: 'reservations', where: [['status', '==', 'booked']] };
-  expect(await sandbox.server.store.find(booked)).toMatchObject([
+  expect(await allHaving(sandbox, 'reservations', 'status', 'booked')).toMatchObject([
     { chargerId: c2.chargerId, start: at('18:00'), end: at('20:00') },
   ]);
 });

@@ -1,7 +1,6 @@
-import { memberKey } from '@domain/model/collections';
-
+import { allOf, membershipOf, stored } from './support/documents';
 import { expect, test } from './support/fixtures';
-import { allOf, manage, stored } from './support/managing';
+import { manage } from './support/steps';
 import { book } from '../../dev/sandbox/Condo';
 import { at } from '../support/time';
 
@@ -24,9 +23,7 @@ test('several requests are approved at once, and the invite code is regenerated'
   await phone.button('Reject Jon Okafor').click();
   await phone.button('Reject request').click();
   await expect(phone.text('The request from Jon Okafor was rejected')).toBeVisible();
-  const decided = await Promise.all(
-    askers.map(({ uid }) => stored(sandbox, 'memberships', memberKey(condoId, uid))),
-  );
+  const decided = await Promise.all(askers.map((asker) => membershipOf(sandbox, condoId, asker)));
   expect(decided.map(({ status }) => status)).toEqual(['approved', 'approved', 'rejected']);
   await phone.expectAccessible();
 
@@ -51,7 +48,6 @@ test('a member’s page lifts a block, removes, appoints and steps down', async 
   passTo,
 }) => {
   const { condo, condoId, c1, ana, bruno, helena } = building;
-  const membershipOf = ({ uid }) => stored(sandbox, 'memberships', memberKey(condoId, uid));
   await condo.setRules({ noShowLimit: 1 });
   await book(bruno, c1, at('14:30'));
   const { reservationId } = await book(bruno, c1, at('Wed 18:00'));
@@ -85,8 +81,8 @@ test('a member’s page lifts a block, removes, appoints and steps down', async 
   await changeRole(/^Ana Souza/, 'Make administrator');
   await changeRole(/^Helena Prado/, 'Step down');
   await expect(phone.tab('Availability')).toBeVisible();
-  expect([await membershipOf(ana), await membershipOf(helena)]).toMatchObject([
-    { role: 'admin' },
-    { role: 'member' },
-  ]);
+  expect([
+    await membershipOf(sandbox, condoId, ana),
+    await membershipOf(sandbox, condoId, helena),
+  ]).toMatchObject([{ role: 'admin' }, { role: 'member' }]);
 });

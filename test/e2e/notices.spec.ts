@@ -1,15 +1,13 @@
 import { MINUTE } from '@domain/time/units';
 
+import { ownedBy, stored } from './support/documents';
 import { callAs, expect, test } from './support/fixtures';
 import { Condo, book } from '../../dev/sandbox/Condo';
-import { having } from '../../functions/src/store/queries';
 import { mailTo } from '../support/mailbox';
 import { at } from '../support/time';
 
-const noticesOf = ({ server }, { uid }) =>
-  server.store.find(having('notifications', 'userId', uid));
 const unreadOf = async (sandbox, person) =>
-  (await noticesOf(sandbox, person)).filter(({ readAt }) => readAt === null);
+  (await ownedBy(sandbox, 'notifications', person)).filter(({ readAt }) => readAt === null);
 
 test('the inbox counts what is unread, and a notice opens its subject in another condominium', async ({
   phone,
@@ -43,7 +41,7 @@ test('marking all as read covers the pages that were never opened', async ({
 }) => {
   const { ana, condoId } = building;
   const { store } = sandbox.server;
-  const [welcome] = await noticesOf(sandbox, ana);
+  const [welcome] = await ownedBy(sandbox, 'notifications', ana);
   const copies = store.db.batch();
   for (let age = 1; age <= 120; age++) {
     const copy = {
@@ -71,13 +69,12 @@ test('a cancellation arrives by push and e-mail, as the toggles allow', async ({
   sandbox,
 }) => {
   const { ana, helena, condoId, c1 } = building;
-  const { store } = sandbox.server;
   const earlierMail = (await mailTo(ana.email)).length;
   const cancelFor = async (reason) =>
     callAs(helena, 'cancelReservation', { ...(await book(ana, c1, at('18:00'))), reason });
   await phone.launchAs(ana, condoId);
   await phone.tab('Profile').click();
-  await expect.poll(() => store.find(having('deviceTokens', 'userId', ana.uid))).toHaveLength(1);
+  await expect.poll(() => ownedBy(sandbox, 'deviceTokens', ana)).toHaveLength(1);
 
   await cancelFor('Floor painting');
   await phone.button(/^Reservation cancelled\. Bay A1, 8 June, 18:00.*Floor painting/).click();
@@ -88,8 +85,8 @@ test('a cancellation arrives by push and e-mail, as the toggles allow', async ({
   await phone.button('Back').click();
   await phone.role('switch', 'Also by e-mail').click();
   await expect
-    .poll(() => store.get(['users', ana.uid]))
-    .toMatchObject([{ toggles: { email: false, building: true } }]);
+    .poll(() => stored(sandbox, 'users', ana.uid))
+    .toMatchObject({ toggles: { email: false, building: true } });
   await cancelFor('Power cut');
   await expect(phone.button(/^Reservation cancelled.*Power cut/)).toBeVisible();
   expect(await mailTo(ana.email)).toHaveLength(earlierMail + 1);

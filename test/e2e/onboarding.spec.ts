@@ -1,13 +1,8 @@
-import { memberKey } from '@domain/model/collections';
-
-import { TEST_PASSWORD } from '../../dev/logins';
-import { having } from '../../functions/src/store/queries';
-import { at } from '../support/time';
+import { allHaving, membershipOf } from './support/documents';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
-
-const membershipOf = async (sandbox, { condoId }, { uid }) =>
-  (await sandbox.server.store.get(['memberships', memberKey(condoId, uid)]))[0];
+import { TEST_PASSWORD } from '../../dev/logins';
+import { at } from '../support/time';
 
 async function askToJoin(phone: Phone, code: string) {
   await phone.field('Invite code').fill(code);
@@ -29,7 +24,7 @@ test('acceptance 2: a newcomer joins with the code, is approved and reaches Avai
   await askToJoin(phone, condo.inviteCode.toLowerCase().replace(/^..../, ' $& - '));
   await expect(phone.text('Waiting for approval')).toBeVisible();
   await phone.expectAccessible();
-  expect(await membershipOf(sandbox, condo, nina)).toMatchObject({
+  expect(await membershipOf(sandbox, condoId, nina)).toMatchObject({
     status: 'pending',
     unit: '12B',
   });
@@ -56,7 +51,7 @@ test('a request is withdrawn, made again and rejected, and can be repeated a day
   await phone.button('Withdraw request').click();
   await expect(phone.text('You need an invite code')).toBeVisible();
   await expect(phone.text('Jacaranda Court')).toHaveCount(0);
-  expect(await membershipOf(sandbox, condo, nina)).toMatchObject({ status: 'removed' });
+  expect(await membershipOf(sandbox, condoId, nina)).toMatchObject({ status: 'removed' });
 
   await phone.button('Join with code').click();
   await askToJoin(phone, condo.inviteCode);
@@ -92,9 +87,7 @@ test('a member registers a condominium, and has another role in each', async ({
   await phone.button('Register condominium').click();
 
   await expect(phone.tab(/^Overview/)).toHaveAttribute('aria-selected', 'true');
-  expect(
-    await sandbox.server.store.find(having('condominiums', 'createdBy', ana.uid)),
-  ).toMatchObject([
+  expect(await allHaving(sandbox, 'condominiums', 'createdBy', ana.uid)).toMatchObject([
     { name: 'Harbour Tower', type: 'commercial', city: 'Bogotá', timeZone: 'America/Bogota' },
   ]);
   await phone.button(/Harbour Tower, switch condominium$/).click();

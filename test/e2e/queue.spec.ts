@@ -1,9 +1,7 @@
+import { ownedBy } from './support/documents';
 import { callAs, expect, test } from './support/fixtures';
 import { book } from '../../dev/sandbox/Condo';
 import { at } from '../support/time';
-
-const storedFor = ({ server }, collection, { uid }) =>
-  server.store.find({ collection, where: [['userId', '==', uid]] });
 
 test('acceptance 8: a cancelled slot is offered with a push and a countdown, and accepted', async ({
   phone,
@@ -26,7 +24,7 @@ test('acceptance 8: a cancelled slot is offered with a push and a countdown, and
   await expect(phone.text('You are next')).toBeVisible();
   await phone.button('Back').click();
 
-  await expect.poll(() => storedFor(sandbox, 'deviceTokens', ana)).toHaveLength(1);
+  await expect.poll(() => ownedBy(sandbox, 'deviceTokens', ana)).toHaveLength(1);
   await callAs(bruno, 'cancelReservation', brunos);
   await expect(phone.page.getByRole('status')).toContainText('It’s your turn');
   await phone.button(/^Held for you until 14:3\d: Bay A1, Tomorrow 07:00 – 08:00/).click();
@@ -36,10 +34,10 @@ test('acceptance 8: a cancelled slot is offered with a push and a countdown, and
 
   await phone.button('Accept slot').click();
   await expect(phone.role('heading', 'Reservation')).toBeVisible();
-  expect(await storedFor(sandbox, 'reservations', ana)).toMatchObject([
+  expect(await ownedBy(sandbox, 'reservations', ana)).toMatchObject([
     { start: at('Wed 07:00'), status: 'booked', provisional: false, source: 'queue' },
   ]);
-  expect(await storedFor(sandbox, 'queueEntries', ana)).toMatchObject([
+  expect(await ownedBy(sandbox, 'queueEntries', ana)).toMatchObject([
     { status: 'accepted', durationMin: 60, earliestStart: at('Wed 07:00') },
   ]);
 });
@@ -55,7 +53,7 @@ test('declining and expiry pass the slot on, and rejoining starts at the back', 
   const queueBruno = () =>
     callAs(bruno, 'joinQueue', { condoId, durationMin: 240, latestStart: at('16:00') });
   const brunosOffer = async () =>
-    (await storedFor(sandbox, 'queueEntries', bruno)).find(({ status }) => status === 'offered');
+    (await ownedBy(sandbox, 'queueEntries', bruno)).find(({ status }) => status === 'offered');
   const closure = { closureId: 'works', start: at('18:30'), end: at('23:00'), reason: 'Works' };
   await helena.call('closeCharger', { ...c1, ...closure });
 
@@ -68,6 +66,7 @@ test('declining and expiry pass the slot on, and rejoining starts at the back', 
   await callAs(bruno, 'cancelReservation', brunos);
 
   await phone.button('Decline').click();
+  await expect(phone.text('Decline this slot?')).toBeVisible();
   expect(await brunosOffer()).toBeUndefined();
   await phone.button('Decline slot').click();
   await expect(phone.text('You declined the slot')).toBeVisible();
@@ -86,7 +85,7 @@ test('declining and expiry pass the slot on, and rejoining starts at the back', 
   await passTo(at('14:32'));
   await expect(phone.text('The offer expired')).toBeVisible();
   await expect.poll(brunosOffer).toBeDefined();
-  expect(await storedFor(sandbox, 'reservations', ana)).toEqual([]);
+  expect(await ownedBy(sandbox, 'reservations', ana)).toEqual([]);
 
   await phone.button('Rejoin queue').click();
   await expect(phone.text('1 neighbour is ahead')).toBeVisible();
@@ -96,6 +95,6 @@ test('declining and expiry pass the slot on, and rejoining starts at the back', 
   await expect(phone.text('Leave the queue?')).toBeVisible();
   await phone.button('Leave queue').click();
   await expect(phone.text('You left the queue')).toBeVisible();
-  const entries = await storedFor(sandbox, 'queueEntries', ana);
+  const entries = await ownedBy(sandbox, 'queueEntries', ana);
   expect(entries.map(({ status }) => status).sort()).toEqual(['declined', 'expired', 'left']);
 });

@@ -1,5 +1,6 @@
+import { allOf, stored } from './support/documents';
 import { expect, test } from './support/fixtures';
-import { allOf, manage, stored } from './support/managing';
+import { manage } from './support/steps';
 import { Condo } from '../../dev/sandbox/Condo';
 import { at } from '../support/time';
 

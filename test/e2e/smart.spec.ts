@@ -1,11 +1,9 @@
+import { ownedBy } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { book } from '../../dev/sandbox/Condo';
 import { at } from '../support/time';
 
 const SHORTCUT = 'Smart reservation, find me a time';
-
-const reservationsOf = ({ server }, { uid }) =>
-  server.store.find({ collection: 'reservations', where: [['userId', '==', uid]] });
 
 async function choose(phone, field, day, time) {
   await phone.button(new RegExp(`^${field}, day`)).click();
@@ -40,7 +38,7 @@ test('acceptance 6: the one gap in a window is proposed and booked, and a bad wi
   await phone.expectAccessible();
   await phone.button('Book Bay A1, Today 19:00 – 20:00').click();
   await expect(phone.role('heading', 'Reservation')).toBeVisible();
-  expect(await reservationsOf(sandbox, ana)).toMatchObject([
+  expect(await ownedBy(sandbox, 'reservations', ana)).toMatchObject([
     { chargerId: c1.chargerId, start: at('19:00'), end: at('20:00'), source: 'smart' },
   ]);
 
@@ -64,7 +62,7 @@ test('a proposal that was just taken gives way to fresh ones, and a limit is nam
   await expect(phone.text('That slot was just taken')).toBeVisible();
   await phone.button('Book Bay A2, Today 15:00 – 16:00').click();
   await expect(phone.role('heading', 'Reservation')).toBeVisible();
-  expect(await reservationsOf(sandbox, ana)).toMatchObject([{ chargerId: c2.chargerId }]);
+  expect(await ownedBy(sandbox, 'reservations', ana)).toMatchObject([{ chargerId: c2.chargerId }]);
 
   await phone.button('Back').click();
   await phone.button(SHORTCUT).click();

@@ -1,5 +1,6 @@
 import { Condo, book } from '../../dev/sandbox/Condo';
 import { callAs, expect, test } from '../e2e/support/fixtures';
+import { startingWith } from '../e2e/support/Phone';
 import { at } from '../support/time';
 
 const LONG_NAME = 'Edifício Comercial Presidente Juscelino Kubitschek, Torre Norte';
@@ -43,11 +44,10 @@ test('profile and inbox', async ({ phone, livedIn }) => {
   await phone.capture('push');
   await phone.page.reload();
   await phone.button(new RegExp(t('common.inboxUnread', { unread: '.+' }))).click();
-  const marks = phone.button(new RegExp(`^${t('inbox.markOne', { title: '' })}`));
+  const marks = phone.button(startingWith(t('inbox.markOne', { title: '' })));
   await marks.nth(2).click();
   await phone.capture('inbox');
-  await phone.page.context().setOffline(true);
-  await expect(phone.text(t('common.offline'))).toBeVisible();
+  await phone.goOffline();
   await phone.capture('inbox-offline');
 });
 
@@ -66,13 +66,13 @@ test('a new account, a crash and an interrupted deletion', async ({ phone, sandb
   await phone.capture('inbox-empty');
   await phone.button(t('inbox.chooseNotices')).click();
   await phone.capture('account');
-  await phone.page.context().setOffline(true);
+  await phone.goOffline();
   await phone.button(t('profile.edit')).click();
   await phone.capture('profile-edit-offline');
   await phone.button(t('common.close')).click();
   await phone.text(t('profile.togglesNote')).scrollIntoViewIfNeeded();
   await phone.capture('account-offline');
-  await phone.page.context().setOffline(false);
+  await phone.goOnline();
 
   const profile = store.ref(['users', maria.uid]);
   await phone.page.route(/deleteAccount$/, (route) => route.abort());

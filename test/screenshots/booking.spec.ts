@@ -33,8 +33,7 @@ test('availability and reserve', async ({ phone, livedIn }) => {
   await phone.button(/^Bay A1, Garage/).click();
   await phone.radio(/ 9 /).click();
   await phone.capture('availability-tomorrow');
-  await phone.page.context().setOffline(true);
-  await expect(phone.text(t('common.offline'))).toBeVisible();
+  await phone.goOffline();
   await phone.capture('availability-offline');
   await phone.button(t('common.chooseDay')).click();
   await phone.radio(/ 14 /).click();

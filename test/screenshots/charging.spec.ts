@@ -1,15 +1,14 @@
 import { book } from '../../dev/sandbox/Condo';
 import { WITH_CAMERA, holdUp } from '../e2e/support/camera';
 import { expect, test } from '../e2e/support/fixtures';
+import { startingWith } from '../e2e/support/Phone';
 import { at } from '../support/time';
 
 test.use(WITH_CAMERA);
 
-const startingWith = (text: string) => new RegExp(`^${text}`);
-
 test('a reservation from booking to check-out', async ({ phone, building, passTo }) => {
   const { condo, station, ana, bruno, helena, c1, c2, condoId } = building;
-  const { t, page } = phone;
+  const { t } = phone;
   const card = (phase) => phone.button(startingWith(t(`reservations.phase.${phase}`)));
   const back = () => phone.button(t('common.back')).click();
   const close = () => phone.button(t('common.close')).click();
@@ -49,14 +48,13 @@ test('a reservation from booking to check-out', async ({ phone, building, passTo
   await phone.button(t('reservations.checkIn')).click();
   await expect(phone.text(t('failure.wrong_charger'))).toBeVisible();
   await phone.capture('scanner-wrong-charger');
-  await page.context().setOffline(true);
-  await expect(phone.text(t('common.offline'))).toBeVisible();
+  await phone.goOffline();
   await phone.button(t('scan.again')).click();
   await expect(phone.text(t('scan.kept'))).toBeVisible();
   await phone.capture('scanner-offline');
   await close();
   await phone.capture('reservations-offline');
-  await page.context().setOffline(false);
+  await phone.goOnline();
 
   await ana.call('checkIn', { ...made, code: c1.code });
   await passTo(at('20:56'));

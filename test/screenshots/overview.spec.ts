@@ -4,20 +4,18 @@ import { usagePage } from '@/screens/admin/usage/usagePage';
 
 import { Condo, book } from '../../dev/sandbox/Condo';
 import { expect, test } from '../e2e/support/fixtures';
-import type { Phone } from '../e2e/support/Phone';
+import { startingWith, type Phone } from '../e2e/support/Phone';
 import { aCondominium } from '../support/records';
 import { at } from '../support/time';
 
 const A4_INSIDE_MARGINS = { width: 688, height: 1000 };
-
-const starting = (text: string) => new RegExp(`^${text}`);
 
 const scrollTo = (phone: Phone, heading: string) =>
   phone.role('heading', heading).evaluate((element) => element.scrollIntoView());
 
 async function openFromSettings(phone: Phone, screen: 'Activity' | 'UsageReport') {
   await phone.tab(phone.t('common.tab.Settings')).click();
-  await phone.button(starting(phone.t(`settings.${screen}.title`))).click();
+  await phone.button(startingWith(phone.t(`settings.${screen}.title`))).click();
 }
 
 test('a lived-in building', async ({ phone, livedIn, passTo }) => {
@@ -35,11 +33,11 @@ test('a lived-in building', async ({ phone, livedIn, passTo }) => {
   await expect(phone.text(t('demand.full'))).toBeVisible();
   await scrollTo(phone, t('demand.title'));
   await phone.capture('overview-demand');
-  await phone.button(starting(t('overview.inQueue'))).click();
+  await phone.button(startingWith(t('overview.inQueue'))).click();
   await phone.capture('overview-queue');
   await phone.button(t('common.close')).click();
 
-  await phone.button(starting(t('problems.kind.broken', { charger: 'Visitor DC' }))).click();
+  await phone.button(startingWith(t('problems.kind.broken', { charger: 'Visitor DC' }))).click();
   await expect(phone.button(/^Caio/)).toBeVisible();
   await phone.capture('problems');
   await phone.button(t('schedule.excuseNoShow.action')).click();
@@ -81,7 +79,7 @@ test('a lived-in building', async ({ phone, livedIn, passTo }) => {
   await openFromSettings(phone, 'UsageReport');
   await phone.button(t('common.previousMonth')).click();
   await phone.capture('usage');
-  await phone.button(starting(t('reports.price'))).click();
+  await phone.button(startingWith(t('reports.price'))).click();
   await phone.capture('usage-price');
   await phone.button(t('common.close')).click();
   await phone.radio(t('reports.by.members')).click();
@@ -108,7 +106,7 @@ test('a new building, failing and offline', async ({ phone, sandbox }) => {
   await phone.launchAs(condo.admin, condo.condoId, 'manage');
   await expect(phone.text(t('setUp.title'))).toBeVisible();
   await phone.capture('overview-new');
-  await phone.button(starting(t('setUp.step.rules'))).click();
+  await phone.button(startingWith(t('setUp.step.rules'))).click();
   await phone.capture('overview-presets');
   await phone.button(t('common.close')).click();
 
@@ -129,8 +127,7 @@ test('a new building, failing and offline', async ({ phone, sandbox }) => {
   await condo.setRules({});
   await phone.tab(t('common.tab.Overview')).click();
   await expect(phone.text(t('setUp.progress', { done: 2, total: 4 }))).toBeVisible();
-  await page.context().setOffline(true);
-  await expect(phone.text(t('common.offline')).first()).toBeVisible();
+  await phone.goOffline();
   await phone.capture('overview-offline');
   await phone.tab(t('common.tab.Schedule')).click();
   await phone.capture('schedule-offline');

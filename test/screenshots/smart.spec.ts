@@ -1,8 +1,7 @@
 import { book } from '../../dev/sandbox/Condo';
 import { expect, test } from '../e2e/support/fixtures';
+import { startingWith } from '../e2e/support/Phone';
 import { at } from '../support/time';
-
-const startingWith = (text: string) => new RegExp(`^${text}`);
 
 async function openSmart(phone) {
   await phone.button(startingWith(phone.t('availability.smart'))).click();
@@ -10,10 +9,9 @@ async function openSmart(phone) {
 }
 
 async function captureOffline(phone, name) {
-  await phone.page.context().setOffline(true);
-  await expect(phone.text(phone.t('common.offline'))).toBeVisible();
+  await phone.goOffline();
   await phone.capture(name);
-  await phone.page.context().setOffline(false);
+  await phone.goOnline();
 }
 
 test('proposals and history in a lived-in building', async ({ phone, livedIn }) => {

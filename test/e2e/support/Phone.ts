@@ -20,6 +20,8 @@ export async function signInOverHttp({ email }: Pick<Person, 'email'>) {
   return response.json();
 }
 
+export const startingWith = (text: string) => new RegExp(`^${text}`);
+
 /** One person's phone: a page with the app in it. */
 export class Phone {
   /** The app's own texts, for tests that run in both languages. */
@@ -64,6 +66,14 @@ export class Phone {
     this.page.locator(`:is(input, textarea)[aria-label="${label}"]:visible`);
   text = (text: string | RegExp) =>
     this.page.getByText(text, { exact: true }).filter({ visible: true });
+
+  /** Takes the network away, and waits until the app says so. */
+  async goOffline() {
+    await this.page.context().setOffline(true);
+    await expect(this.text(this.t('common.offline')).first()).toBeVisible();
+  }
+
+  goOnline = () => this.page.context().setOffline(false);
 
   /** Fails on any serious or critical finding of axe. */
   async expectAccessible() {

@@ -4,9 +4,9 @@ import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { Failed } from '@/services/failure';
 import { useSession } from '@/stores/session';
 
-import { aMembership, aUser } from '../support/records';
 import { fill, press, setOnline, settle } from './support/actions';
 import { launch, refusing } from './support/launch';
+import { aMembership, aUser } from '../support/records';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

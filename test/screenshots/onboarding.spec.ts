@@ -33,10 +33,9 @@ test('signing in', async ({ phone, sandbox }) => {
   await phone.capture('reset-password');
   await phone.button(t('common.back')).click();
   await phone.button(t('auth.useCode')).click();
-  await phone.page.context().setOffline(true);
-  await expect(phone.text(t('common.offline'))).toBeVisible();
+  await phone.goOffline();
   await phone.capture('email-code-offline');
-  await phone.page.context().setOffline(false);
+  await phone.goOnline();
   await phone.button(t('emailCode.send')).click();
   await phone.field(t('field.code')).fill('482');
   await phone.capture('email-code');
@@ -99,7 +98,6 @@ test('finding a condominium', async ({ phone, sandbox, building: { condo, condoI
   await phone.button(t('waiting.toPicker')).click();
   await expect(phone.text('Marina Lofts')).toBeVisible();
   await phone.capture('picker');
-  await phone.page.context().setOffline(true);
-  await expect(phone.text(t('common.offline'))).toBeVisible();
+  await phone.goOffline();
   await phone.capture('picker-offline');
 });

@@ -9,10 +9,10 @@ import { RULE_PRESETS } from '@domain/rules/presets';
 
 import { useChoices } from '@/stores/choices';
 
-import { aCharger, aMembership, aReservation, someRules } from '../support/records';
-import { at } from '../support/time';
 import { fill, press, settle } from './support/actions';
 import { launch, requestsTo } from './support/launch';
+import { aCharger, aMembership, aReservation, someRules } from '../support/records';
+import { at } from '../support/time';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));

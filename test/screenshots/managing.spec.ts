@@ -3,10 +3,10 @@ import path from 'node:path';
 import { Condo } from '../../dev/sandbox/Condo';
 import { LOCAL } from '../../dev/stack/command';
 import { expect, test } from '../e2e/support/fixtures';
-import type { Phone } from '../e2e/support/Phone';
+import { startingWith, type Phone } from '../e2e/support/Phone';
 
 const openTab = (phone: Phone, tab: string) =>
-  phone.tab(new RegExp(`^${phone.t(`common.tab.${tab}`)}`)).click();
+  phone.tab(startingWith(phone.t(`common.tab.${tab}`))).click();
 
 async function captureSheet(phone: Phone, opener: string, name: string) {
   await phone.button(opener).click();
@@ -50,6 +50,7 @@ async function chargers(phone: Phone) {
   await phone.radio('5').click();
   await phone.capture('chargers-add');
   await phone.button(t('common.close')).click();
+  await phone.button(t('common.discard')).click();
   await phone.button(/^Visitor DC, /).click();
   await captureFrom(phone, t('closures.title'), 'charger-closures');
   await phone.button(t('common.back')).click();
@@ -73,10 +74,10 @@ async function settings(phone: Phone) {
   const { t } = phone;
   await openTab(phone, 'Settings');
   await phone.capture('settings');
-  await phone.button(new RegExp(`^${t('settings.details')}`)).click();
+  await phone.button(startingWith(t('settings.details'))).click();
   await phone.capture('condominium-details');
   await phone.button(t('common.back')).click();
-  await phone.button(new RegExp(`^${t('rules.title')}`)).click();
+  await phone.button(startingWith(t('rules.title'))).click();
   await phone.capture('rules');
   await captureFrom(phone, t('rules.group.length'), 'rules-length');
   await phone.role('switch', t('rules.alwaysOpen')).click();
@@ -120,7 +121,7 @@ test('a new building', async ({ phone, sandbox }) => {
   await phone.button(t('chargers.addFirst')).click();
   await phone.capture('chargers-first');
   await captureSheet(phone, t('chargers.addCount', { count: 1 }), 'chargers-first-invalid');
-  await phone.page.context().setOffline(true);
+  await phone.goOffline();
   await openTab(phone, 'Members');
   await expect(phone.button(t('invite.regenerate'))).toBeDisabled();
   await phone.capture('members-offline');
