@@ -34,7 +34,7 @@ function printWelcome(): void {
     ({ email, about }) => `    ${email.padEnd(22)}${about}`,
   );
   console.log(`
-  Plugturn is at http://localhost:${currentPorts().app}
+  Plugturn will be at http://localhost:${currentPorts().app} in a moment. The first load builds it.
 
   Test logins, all with the password ${TEST_PASSWORD}:
 ${logins.join('\n')}

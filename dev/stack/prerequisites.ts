@@ -34,6 +34,6 @@ export async function requireFreePorts(ports: Partial<Ports>): Promise<void> {
   const taken = await findTakenPort(ports);
   if (!taken) return;
   throw new Obstacle(
-    `Port ${taken.port} (${taken.name}) is taken. Free it, or move every port with PLUGTURN_PORT_OFFSET=10.`,
+    `Port ${taken.port} (${taken.name}) is taken. Free it, or set PLUGTURN_PORT_OFFSET to move every port.`,
   );
 }

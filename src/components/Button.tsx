@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useOffline } from '@/stores/connection';
 import { corner, size, space, themed, usePalette, type ColourName } from '@/theme';
@@ -56,11 +56,16 @@ export const Button = memo(function Button(props: ButtonProps) {
         props.style,
       ]}
     >
-      {pending && <ActivityIndicator size="small" color={palette[ink]} aria-hidden />}
-      {!pending && icon && <Icon name={icon} size={compact ? 16 : 18} colour={ink} />}
-      <Txt kind={compact ? 'label' : 'strong'} colour={ink} centred style={styles.label}>
-        {label}
-      </Txt>
+      {/* The label keeps its room under the spinner, so that nothing around the button moves. */}
+      <View style={[styles.content, pending && styles.unseen]}>
+        {icon && <Icon name={icon} size={compact ? 16 : 18} colour={ink} />}
+        <Txt kind={compact ? 'label' : 'strong'} colour={ink} centred style={styles.label}>
+          {label}
+        </Txt>
+      </View>
+      {pending && (
+        <ActivityIndicator color={palette[ink]} aria-hidden style={StyleSheet.absoluteFill} />
+      )}
     </Touchable>
   );
 });
@@ -68,15 +73,14 @@ export const Button = memo(function Button(props: ButtonProps) {
 const useStyles = themed((palette) => ({
   button: {
     minHeight: size.button,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: space[2],
     paddingHorizontal: space[4],
     paddingVertical: space[1],
     borderRadius: corner.control,
   },
-  compact: { minHeight: size.touch, gap: 6, paddingHorizontal: 14, borderRadius: corner.sheet },
+  compact: { minHeight: size.touch, paddingHorizontal: 14, borderRadius: corner.sheet },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  unseen: { opacity: 0 },
   label: { flexShrink: 1 },
   primary: { backgroundColor: palette.action },
   secondary: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.line },

@@ -55,7 +55,7 @@ const useStyles = themed((palette) => {
     target: {
       minHeight: size.touch,
       minWidth: size.touch,
-      maxWidth: 260,
+      maxWidth: 288,
       justifyContent: 'center',
     },
     face: {

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useWords } from '@/i18n/Words';
@@ -8,6 +8,9 @@ import { useSteadyCallback } from '@/utils/useSteadyCallback';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
+
+/** Milliseconds between steps while a button is held. */
+const REPEAT_EVERY = 90;
 
 interface StepperProps {
   /** What is being set, for screen readers. */
@@ -36,11 +39,20 @@ const StepButton = memo(function StepButton({
 }: StepButtonProps) {
   const { t } = useWords();
   const isUp = direction === 'increase';
+  const [isHeld, setHeld] = useState(false);
+  useEffect(() => {
+    if (!isHeld) return;
+    const timer = setInterval(() => onStep(isUp ? 1 : -1), REPEAT_EVERY);
+    return () => clearInterval(timer);
+  }, [isHeld, isUp, onStep]);
+  if (isHeld && isAtLimit) setHeld(false);
   return (
     <Touchable
       label={t(`common.${direction}`, { label })}
       disabled={isAtLimit}
       onPress={() => onStep(isUp ? 1 : -1)}
+      onLongPress={() => setHeld(true)}
+      onPressOut={() => setHeld(false)}
       style={useStyles().button}
     >
       <Icon name={isUp ? 'add' : 'remove'} colour={isAtLimit ? 'outline' : 'heading'} />

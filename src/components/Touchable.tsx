@@ -6,6 +6,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useDeliberatePress } from './useDeliberatePress';
+
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. Nothing can be tapped without one. */
   label: string;
@@ -16,6 +18,7 @@ export function Touchable({ label, role = 'button', style, ...pressable }: Touch
   return (
     <Pressable
       {...pressable}
+      onPress={useDeliberatePress(pressable.onPress)}
       role={role}
       aria-label={label}
       style={({ pressed }) => [style, pressed && styles.pressed]}

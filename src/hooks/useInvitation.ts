@@ -7,7 +7,7 @@ import { inviteCodeIn } from '@domain/text/codes';
 import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
 function forgetLink(): void {
-  if (Platform.OS === 'web') window.history.replaceState(null, '', '/');
+  if (Platform.OS === 'web') window.history.replaceState(window.history.state, '', '/');
   else clearInitialURL();
 }
 

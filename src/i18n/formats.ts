@@ -63,7 +63,8 @@ export function createFormats(t: TFunction, language: Language, timeZone: string
     /** As in `Today 19:15 – Wed 00:15`. */
     slot({ start, end }: Interval) {
       const isOvernight = dayOf(end - 1, timeZone) !== dayOf(start, timeZone);
-      return `${when(start)} – ${isOvernight ? `${date(end, 'weekday')} ` : ''}${time(end)}`;
+      const endDay = dayOf(end, timeZone) === today ? t('common.today') : date(end, 'weekday');
+      return `${when(start)} – ${isOvernight ? `${endDay} ` : ''}${time(end)}`;
     },
     ago(instant: Instant, now: Instant) {
       const age = now - instant;

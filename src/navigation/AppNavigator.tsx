@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
 
 import { SECOND } from '@domain/time/units';
 
@@ -14,6 +15,14 @@ import { STACK_LOOK, Stack, routesFor } from './Stack';
 
 /** Long enough for the first screen to have the processor to itself. */
 const PRELOAD_AFTER = 1.5 * SECOND;
+
+/** Gives a browser's Back button the stack's steps, all at the address that was opened. */
+const BROWSER_HISTORY = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getStateFromPath: () => undefined,
+  getPathFromState: () => window.location.pathname + window.location.search,
+};
 
 export function AppNavigator() {
   useAppUpkeep();
@@ -31,7 +40,12 @@ export function AppNavigator() {
   }, []);
 
   return (
-    <NavigationContainer key={userId} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      key={userId}
+      theme={theme}
+      linking={BROWSER_HISTORY}
+      documentTitle={{ enabled: false }}
+    >
       {feeds ? (
         <FeedsContext value={feeds}>
           <SignedInStack />

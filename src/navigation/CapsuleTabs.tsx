@@ -23,9 +23,17 @@ const ICONS = {
 
 const DISC = 56;
 
+const useIsNarrow = () => useWindowDimensions().width < 360;
+
 function TabLabel({ text, isActive }: { text: string; isActive?: boolean }) {
+  const styles = useStyles();
   return (
-    <Txt kind="caption" colour={isActive ? 'green' : 'quiet'} allowFontScaling={false}>
+    <Txt
+      kind="caption"
+      colour={isActive ? 'green' : 'quiet'}
+      allowFontScaling={false}
+      style={useIsNarrow() && styles.tight}
+    >
       {text}
     </Txt>
   );
@@ -49,7 +57,7 @@ export function CapsuleTabs(props: BottomTabBarProps & { withScan: boolean }) {
   const { state, navigation, insets, withScan } = props;
   const { t } = useWords();
   const styles = useStyles();
-  const margin = useWindowDimensions().width < 360 ? space[1] : space[4];
+  const margin = useIsNarrow() ? space[1] : space[4];
 
   const tabs = state.routes.map((route, index) => {
     const name = route.name as keyof TabParams;
@@ -113,6 +121,7 @@ const useStyles = themed((palette) => ({
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   icon: { paddingHorizontal: 11, paddingVertical: space[1], borderRadius: corner.control },
+  tight: { letterSpacing: -0.4 },
   activeIcon: { backgroundColor: palette.greenTint },
   scanRoom: { width: DISC },
   scan: { position: 'absolute', top: 0, alignSelf: 'center', alignItems: 'center', gap: 2.5 },

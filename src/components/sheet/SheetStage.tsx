@@ -8,6 +8,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { SchemeContext, size, space, themed } from '@/theme';
 import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
+import { useDeliberatePress } from '../useDeliberatePress';
 import type { DragProps } from './DragToDismiss';
 import { HoldContext } from './hold';
 import { topOf, useLayers } from './layers';
@@ -21,7 +22,11 @@ const Backdrop = memo(function Backdrop(props: { drop: Animated.Value; onPress()
   return (
     <Animated.View style={[StyleSheet.absoluteFill, { opacity }]} aria-hidden>
       <BlurView intensity={24} tint="dark" style={StyleSheet.absoluteFill} />
-      <Pressable tabIndex={-1} onPress={props.onPress} style={useStyles().scrim} />
+      <Pressable
+        tabIndex={-1}
+        onPress={useDeliberatePress(props.onPress)}
+        style={useStyles().scrim}
+      />
     </Animated.View>
   );
 });

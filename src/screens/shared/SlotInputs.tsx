@@ -1,13 +1,14 @@
 import { memo, type PropsWithChildren } from 'react';
 
 import { DURATION_BOUNDS } from '@domain/rules/bounds';
-import { SLOT, type Instant } from '@domain/time/units';
-import { clockOf, dayOf, instantAt } from '@domain/time/zone';
+import { SLOT, floorToSlot, type Instant } from '@domain/time/units';
+import { clockOf, dayOf, instantAt, shiftDay } from '@domain/time/zone';
 
 import { Labelled } from '@/components/Labelled';
 import { Stepper } from '@/components/Stepper';
 import { TimePicker } from '@/components/TimePicker';
 import { useWords } from '@/i18n/Words';
+import { serverNow } from '@/stores/clock';
 
 interface SlotInputProps {
   label: string;
@@ -16,11 +17,18 @@ interface SlotInputProps {
   onChange(value: number): void;
 }
 
-/** An instant: the steps carry it past midnight, and the picker keeps it on its day. */
+/** An instant: the steps carry it past midnight, and the picker keeps it on its day if it can. */
 export const TimeInput = memo(function TimeInput(props: PropsWithChildren<SlotInputProps>) {
   const { label, value, min, onChange, children } = props;
   const { timeZone } = useWords();
-  const pick = (time: string): Instant => instantAt(dayOf(value, timeZone), time, timeZone);
+  function pick(time: string): Instant {
+    const day = dayOf(value, timeZone);
+    const sameDay = instantAt(day, time, timeZone);
+    // Picked in the evening, 01:00 means tonight.
+    return sameDay >= floorToSlot(serverNow())
+      ? sameDay
+      : instantAt(shiftDay(day, 1), time, timeZone);
+  }
   return (
     <Labelled label={label} half>
       <Stepper label={label} value={value} step={SLOT} min={min} onChange={onChange}>

@@ -10,6 +10,7 @@ export const availability = {
   allStations: 'All stations',
   anyConnector: 'Any connector',
   from: 'From {{time}}',
+  midnight: 'midnight',
   allDay: 'Free all day',
   freeTime: '{{duration}} free',
   nothingFree: 'No free time left on this day.',

@@ -15,6 +15,8 @@ export const inbox = {
     deniedOnPhone: 'Notices still reach your inbox, but this phone cannot remind you of your turn.',
     deniedInBrowser:
       'Notices still reach your inbox. To allow notifications, open the site settings beside the address bar.',
+    exact: 'Ring on time',
+    exactHint: 'Allow “Alarms & reminders”, or Android may delay them.',
     openSettings: 'Open settings',
   },
 };

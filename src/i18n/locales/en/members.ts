@@ -62,6 +62,11 @@ export const member = {
   record: 'Reservations',
   noRecord: 'No reservations yet',
   noRecordHint: 'They will be listed here, latest first.',
+  unit: {
+    action: 'Change unit',
+    hint: 'The usage report adds up the members of one unit.',
+    done: 'Unit saved',
+  },
   appoint: {
     action: 'Make administrator',
     title: 'Make {{name}} an administrator?',

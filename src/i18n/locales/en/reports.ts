@@ -1,6 +1,7 @@
 export const reports = {
   title: 'Usage report',
   none: 'No usage in this month',
+  lastMonth: 'See last month',
   noneHint: 'A charge is counted once its driver has checked out.',
 
   entered: 'Entered by members',

@@ -104,6 +104,7 @@ export const reservation = {
 export const energy = {
   label: 'Energy charged',
   hint: 'As the charger or your car shows it.',
+  unlikely: 'Is that right? {{charger}} delivers at most {{kWh}} in this time.',
   hintLater: 'As the charger or your car shows it. You can add it later.',
   freesTime: '{{charger}} is yours until {{time}}. Checking out gives the rest to your neighbours.',
   freesBay: 'Unplug your car and leave {{charger}} free for the next driver.',

@@ -6,6 +6,7 @@ export const smart = {
   earliestStart: 'Earliest start',
   latestEnd: 'Latest end',
   dayOf: '{{label}}, day: {{day}}',
+  dayUsedUp: '{{day}} is left out, because you are at the daily limit.',
   anyConnector: 'Any',
   reason: { earliest: 'Earliest start', later: '{{duration}} later', usual: 'Your usual charger' },
   book: 'Book',

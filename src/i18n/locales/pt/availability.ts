@@ -12,6 +12,7 @@ export const availability: typeof english.availability = {
   allStations: 'Todas as estações',
   anyConnector: 'Qualquer conector',
   from: 'A partir de {{time}}',
+  midnight: 'meia-noite',
   allDay: 'Livre o dia todo',
   freeTime: 'Livre: {{duration}}',
   nothingFree: 'Não resta horário livre neste dia.',

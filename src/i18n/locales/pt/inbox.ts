@@ -18,6 +18,8 @@ export const inbox: typeof english.inbox = {
       'Os avisos ainda chegam no app, mas este celular não pode lembrar você da sua vez.',
     deniedInBrowser:
       'Os avisos ainda chegam no app. Para permitir notificações, abra as configurações do site, ao lado da barra de endereço.',
+    exact: 'Tocar na hora certa',
+    exactHint: 'Permita “Alarmes e lembretes”, senão o Android pode atrasá-los.',
     openSettings: 'Abrir ajustes',
   },
 };

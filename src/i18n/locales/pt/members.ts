@@ -64,6 +64,11 @@ export const member: typeof english.member = {
   record: 'Reservas',
   noRecord: 'Nenhuma reserva ainda',
   noRecordHint: 'Elas vão aparecer aqui, a partir da mais recente.',
+  unit: {
+    action: 'Alterar unidade',
+    hint: 'O relatório de uso soma os membros de uma mesma unidade.',
+    done: 'Unidade salva',
+  },
   appoint: {
     action: 'Tornar administrador',
     title: 'Incluir {{name}} na administração?',

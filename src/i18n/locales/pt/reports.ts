@@ -3,6 +3,7 @@ import type * as english from '../en/reports';
 export const reports: typeof english.reports = {
   title: 'Relatório de uso',
   none: 'Nenhum uso neste mês',
+  lastMonth: 'Ver o mês passado',
   noneHint: 'Uma recarga entra na conta depois do check-out.',
 
   entered: 'Informado pelos membros',

@@ -106,6 +106,7 @@ export const reservation: typeof english.reservation = {
 export const energy: typeof english.energy = {
   label: 'Energia carregada',
   hint: 'Como aparece no carregador ou no carro.',
+  unlikely: 'Está certo? {{charger}} entrega no máximo {{kWh}} nesse tempo.',
   hintLater: 'Como aparece no carregador ou no carro. Dá para informar depois.',
   freesTime: 'Você tem {{charger}} até {{time}}. O check-out libera o restante para os vizinhos.',
   freesBay: 'Desconecte o carro e deixe {{charger}} livre para a próxima pessoa.',

@@ -8,6 +8,7 @@ export const smart: typeof english.smart = {
   earliestStart: 'Começar a partir de',
   latestEnd: 'Terminar até',
   dayOf: '{{label}}, dia: {{day}}',
+  dayUsedUp: '{{day}} ficou de fora porque você já atingiu o limite diário.',
   anyConnector: 'Qualquer',
   reason: {
     earliest: 'Começa mais cedo',

@@ -5,7 +5,9 @@ import { startsInTime, type Setting } from '@domain/booking/availability';
 import { withinHorizon } from '@domain/booking/checks';
 import type { Run } from '@domain/booking/grid';
 import type { SitedCharger } from '@domain/model/building';
-import { cellsOf, clip, type Interval } from '@domain/time/intervals';
+import { cellsOf, clip, holdsInstant, type Interval } from '@domain/time/intervals';
+import { HOUR } from '@domain/time/units';
+import { offsetAt } from '@domain/time/zone';
 
 import { useWords } from '@/i18n/Words';
 import { useOffline } from '@/stores/connection';
@@ -29,8 +31,13 @@ export function CellGrid({ charger, setting, runs, window }: CellGridProps) {
   const { fontScale } = useWindowDimensions();
   const isOffline = useOffline();
 
+  // In the running quarter, hours that are over would only push the rest out of view.
+  const { now, timeZone } = setting;
+  const thisHour = now - ((now + offsetAt(now, timeZone)) % HOUR);
+  const shown = holdsInstant(window, now) ? { ...window, start: thisHour } : window;
+
   const tiles = runs.flatMap((run) =>
-    clip([run], window)
+    clip([run], shown)
       .flatMap(cellsOf)
       .map((cell) => {
         const isInReach = startsInTime(setting, cell) && !withinHorizon(setting, cell);

@@ -58,7 +58,7 @@ export const ChargerCard = memo(function ChargerCard(props: ChargerCardProps) {
     t('common.spokenRun', {
       state: t(`common.cell.${state}`).toLowerCase(),
       from: format.time(start),
-      to: format.time(end),
+      to: end === window.end ? t('availability.midnight') : format.time(end),
     });
 
   function chipLabel(range: Run): string {

@@ -7,6 +7,7 @@ import { RoundButton } from '@/components/RoundButton';
 import { Shortcut } from '@/components/Shortcut';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useWords } from '@/i18n/Words';
+import { TurnsElsewhere } from '@/screens/member/reservations/TurnsElsewhere';
 import { BlockNote, ZoneNote } from '@/screens/shared/StandingNotes';
 import { useOffline } from '@/stores/connection';
 import { space } from '@/theme';
@@ -24,6 +25,7 @@ export const GridTools = memo(function GridTools() {
   return (
     <>
       <Column gap={2} style={styles.tools}>
+        <TurnsElsewhere />
         <BlockNote />
         <Shortcut
           icon="sparkles"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Pill } from '@/components/Pill';
 import { useWords } from '@/i18n/Words';
 
-const PRESET_MINUTES = [30, 60, 120, 240];
+export const NIGHT_MIN = 480;
 
 interface PresetProps {
   label: string;
@@ -29,13 +29,16 @@ interface DurationPresetsProps extends Pick<PresetProps, 'onChange'> {
   value: number;
   /** The most that can be booked from the chosen start, or 0. */
   longest: number;
+  /** Trades the half hour for a whole night. */
+  offersNight?: boolean;
 }
 
-export function DurationPresets({ value, longest, onChange }: DurationPresetsProps) {
+export function DurationPresets({ value, longest, offersNight, onChange }: DurationPresetsProps) {
+  const presets = offersNight ? [60, 120, 240, NIGHT_MIN] : [30, 60, 120, 240];
   const { t, format } = useWords();
   return (
     <View style={styles.line}>
-      {PRESET_MINUTES.map((minutes) => (
+      {presets.map((minutes) => (
         <Preset
           key={minutes}
           label={format.duration(minutes)}
@@ -47,7 +50,7 @@ export function DurationPresets({ value, longest, onChange }: DurationPresetsPro
       <Preset
         label={t('reserve.longest')}
         minutes={longest}
-        isChosen={longest === value && !PRESET_MINUTES.includes(value)}
+        isChosen={longest === value && !presets.includes(value)}
         onChange={onChange}
       />
     </View>

@@ -23,7 +23,7 @@ import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
 import { BreachNote } from './BreachNote';
 import { ChargerChoice } from './ChargerChoice';
-import { DurationPresets } from './DurationPresets';
+import { DurationPresets, NIGHT_MIN } from './DurationPresets';
 import { RunningSlotNote, SlotSummary } from './SlotSummary';
 import { useReserveDraft } from './useReserveDraft';
 
@@ -62,13 +62,17 @@ function ReserveSheet({ request, first }: { request: ReserveRequest; first: Site
       title={t(editing ? 'reserve.editTitle' : 'reserve.title')}
       onClose={closeReserve}
       footer={
-        <Button
-          label={t(editing ? 'reserve.saveEdit' : 'reserve.confirm')}
-          disabled={showsBreach}
-          needsConnection
-          pending={booking.pending}
-          onPress={confirm}
-        />
+        <>
+          {' '}
+          <SlotSummary draft={draft} graceMin={graceMin} onMove={setStart} />
+          <Button
+            label={t(editing ? 'reserve.saveEdit' : 'reserve.confirm')}
+            disabled={showsBreach}
+            needsConnection
+            pending={booking.pending}
+            onPress={confirm}
+          />
+        </>
       }
     >
       {editing ? (
@@ -95,9 +99,9 @@ function ReserveSheet({ request, first }: { request: ReserveRequest; first: Site
       <DurationPresets
         value={selection.durationMin}
         longest={draft.longest}
+        offersNight={situation.rules.maxDurationMin >= NIGHT_MIN}
         onChange={setDuration}
       />
-      <SlotSummary draft={draft} graceMin={graceMin} onMove={setStart} />
       <ZoneNote />
     </Sheet>
   );
