@@ -100,8 +100,8 @@ const ALLOWANCE = [withinDailyLimit, withinUpcomingLimit];
 const CHECKS = {
   book: [
     ...ACCESS,
-    ...LENGTH,
     notPast,
+    ...LENGTH,
     withinHorizon,
     withinOpenHours,
     notClosed,

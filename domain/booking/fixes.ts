@@ -5,7 +5,7 @@ import { stillLive } from './lifecycle';
 import type { Refusal } from '../contract/refusals';
 import { DURATION_BOUNDS } from '../rules/bounds';
 import { lasting, minutesOf, type Interval } from '../time/intervals';
-import { SLOT_MINUTES, nextBoundary, type Instant } from '../time/units';
+import { DAY, SLOT_MINUTES, nextBoundary, type Instant } from '../time/units';
 
 export interface Selection {
   chargerId: string;
@@ -77,6 +77,7 @@ export function suggestFix(
 
   // Another charger helps only if the same cable fits it.
   const alike = others.filter(({ charger }) => charger.connector === chosen.charger.connector);
-  const moved = nearestAlternative([chosen, ...alike], slot, window);
+  const wanted = reason === 'daily_limit' ? lasting(slot.start + DAY, minutesOf(slot)) : slot;
+  const moved = nearestAlternative([chosen, ...alike], wanted, window);
   return moved?.start === slot.start ? moved : (shortened ?? moved);
 }

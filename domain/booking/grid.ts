@@ -1,9 +1,9 @@
 import { freeRanges, horizon, openHours, type Setting } from './availability';
 import { inService } from './chargers';
-import { isOverstaying, stillLive } from './lifecycle';
+import { checkInOpensAt, isOverstaying, stillLive } from './lifecycle';
 import type { SitedCharger } from '../model/building';
 import type { Span } from '../model/reservations';
-import { byStart, clip, holdsInstant, subtract, type Interval } from '../time/intervals';
+import { byStart, clip, subtract, type Interval } from '../time/intervals';
 import { HOUR, SLOT, ceilToSlot, floorToSlot, nextBoundary } from '../time/units';
 
 type RunState =
@@ -78,7 +78,7 @@ export function chargerNow(
   if (live.some((span) => isOverstaying(span, now))) return 'stillOccupied';
   if (live.some((span) => span.status === 'active')) return 'inUse';
   if (!inService(charger)) return 'inactive';
-  if (live.some((span) => holdsInstant(span, now))) return 'reserved';
+  if (live.some((span) => now >= checkInOpensAt(span))) return 'reserved';
   const runningCell = { start: floorToSlot(now), end: floorToSlot(now) + SLOT };
   return freeRanges(openHours(setting, runningCell), charger, []).length > 0 ? 'free' : 'closed';
 }

@@ -58,7 +58,10 @@ function hoursOf(preset: WishPreset, setting: Setting): Interval {
         ? { start: now, end: instantAt(today, MORNING, timeZone) }
         : { start: instantAt(today, EVENING, timeZone), end: nextMorning };
     case 'tomorrow':
-      return { ...dayInterval(tomorrow, timeZone), start: Math.min(nextMorning, horizon(setting)) };
+      return {
+        start: Math.min(nextMorning, horizon(setting)),
+        end: instantAt(shiftDay(tomorrow, 1), MORNING, timeZone),
+      };
   }
 }
 

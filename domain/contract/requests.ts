@@ -13,6 +13,7 @@ const language = v.nullish(v.picklist(LANGUAGES), 'en');
 const connector = v.picklist(CONNECTORS);
 const anyConnector = v.nullish(connector, null);
 const token = field.requiredText(4096);
+const unit = field.optionalText(LIMITS.name);
 const note = field.optionalText(LIMITS.note);
 
 const details = { name, type: v.picklist(CONDOMINIUM_TYPES), city: name, timeZone: field.timeZone };
@@ -69,7 +70,7 @@ export const requests = {
   regenerateInviteCode: v.object(ofCondo),
   joinWithCode: v.object({
     code: field.code(INVITE_CODE_LENGTH),
-    unit: field.optionalText(LIMITS.name),
+    unit,
   }),
   decideMembership: v.object({ ...ofMember, decision: v.picklist(['approve', 'reject']) }),
   approveMembers: v.object({
@@ -78,6 +79,7 @@ export const requests = {
   }),
   removeMember: v.object(ofMember),
   setRole: v.object({ ...ofMember, role: v.picklist(ROLES) }),
+  setUnit: v.object({ ...ofMember, unit }),
   leaveCondominium: v.object(ofCondo),
 
   saveStation: v.object({ ...ofCondo, stationId: id, name, location: name, active: v.boolean() }),

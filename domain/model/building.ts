@@ -106,6 +106,7 @@ export type AdminAction =
   | 'member_removed'
   | 'admin_appointed'
   | 'admin_stepped_down'
+  | 'unit_changed'
   | 'invite_code_replaced'
   | 'details_changed'
   | 'price_changed'

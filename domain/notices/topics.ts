@@ -41,7 +41,7 @@ export interface TopicParams {
   made_admin: object;
   made_member: object;
   problem_reported: { charger: string; problem: ProblemKind };
-  problem_resolved: { charger: string };
+  problem_resolved: { charger: string; problem: ProblemKind };
 }
 export type Topic = keyof TopicParams;
 

@@ -42,7 +42,11 @@ test('signing out works offline', async () => {
   const { auth } = await launch({ destination });
   await setOnline(false);
   await press('Sign out');
-  await settle(() => fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)));
+  await settle(() =>
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1), {
+      nativeEvent: {},
+    }),
+  );
   expect(auth.signOut).toHaveBeenCalled();
   await setOnline(true);
 });

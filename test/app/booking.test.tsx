@@ -17,7 +17,7 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
 }));
 
-const FREE_RANGE = 'Bay A1, free, 14:30 to 00:00';
+const FREE_RANGE = 'Bay A1, free, 14:30 to midnight';
 
 const occupancyWith = (reservation) => ({
   id: `${reservation.chargerId}_2027-06-08`,
@@ -70,7 +70,7 @@ test('a retry after a lost reply repeats the request id', async () => {
 
 test('the grid follows the server’s clock when the phone’s is wrong', async () => {
   await launch({ replies: { serverTime: () => ({ now: Date.now() + 3 * HOUR }) } });
-  expect(screen.getByRole('button', { name: 'Bay A1, free, 17:30 to 00:00' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Bay A1, free, 17:30 to midnight' })).toBeOnTheScreen();
 });
 
 test('a neighbour’s booking redraws that charger’s card only', async () => {
@@ -79,7 +79,7 @@ test('a neighbour’s booking redraws that charger’s card only', async () => {
   const reservation = aReservation(at('14:30'), 60, { chargerId: 'c2' });
   await settle(() => database.put('occupancy', occupancyWith(reservation)));
   expect(drawn.mock.calls.map(([, , { charger }]) => charger.id)).toEqual(['c2']);
-  expect(screen.getByRole('button', { name: 'Bay A2, free, 15:30 to 00:00' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Bay A2, free, 15:30 to midnight' })).toBeOnTheScreen();
 });
 
 test('switching days leaves no listener open', async () => {

@@ -133,3 +133,12 @@ test('a notice whose subject is out of reach says why', async () => {
   await press(/^Welcome to/);
   expect(screen.getByText(/no longer a member/)).toBeOnTheScreen();
 });
+
+test('on Android 14, and only there, Profile leads to the setting for exact alarms', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
+  await launch({ destination: { name: 'Account' } });
+  if (screen.queryByText('Ring on time')) await press(/^Ring on time/);
+  const onAndroid = [['android.settings.REQUEST_SCHEDULE_EXACT_ALARM']];
+  expect(sendIntent.mock.calls).toEqual(Platform.OS === 'android' ? onAndroid : []);
+});

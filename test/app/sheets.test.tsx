@@ -62,11 +62,13 @@ describe.each([
 
 test('a sheet opened from a sheet shares its modal, and gives way to it as it was', async () => {
   await launch();
-  await press('Bay A1, free, 14:30 to 00:00');
+  await press('Bay A1, free, 14:30 to midnight');
   await press('2 h', 'radio');
   const [{ instance }] = modals();
 
-  await settle(() => fireEvent.press(within(modals()[0]).getByLabelText('Choose a day')));
+  await settle(() =>
+    fireEvent.press(within(modals()[0]).getByLabelText('Choose a day'), { nativeEvent: {} }),
+  );
   expect(modals().map((modal) => modal.instance === instance)).toEqual([true]);
   expect(screen.queryByRole('button', { name: 'Confirm reservation' })).toBeNull();
 

@@ -130,7 +130,7 @@ describe('a one-tap fix', () => {
       [aSituation({ holds: [aSpan(at('10:00'))] })],
       '22:00',
       60,
-      ['c1', 'Wed 00:00', 60],
+      ['c1', 'Wed 22:00', 60],
     ],
     [
       'avoids the running cell',

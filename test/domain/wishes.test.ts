@@ -28,7 +28,7 @@ test.each([
   ['tonight', '21:05', '21:15', 'Wed 08:00'],
   ['tonight', '23:50', 'Wed 00:00', 'Wed 08:00'],
   ['tonight', '01:10', '01:15', '08:00'],
-  ['tomorrow', '23:50', 'Wed 08:00', 'Thu 00:00'],
+  ['tomorrow', '23:50', 'Wed 08:00', 'Thu 08:00'],
 ])('"%s" at %s runs from %s to %s', (preset, now, from, to) => {
   expect({ ...need, ...presetWindow(preset, aSituation({ now: at(now) }), need) }).toEqual(
     wish(from, to),

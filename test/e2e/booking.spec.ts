@@ -4,7 +4,7 @@ import { book } from '../../dev/sandbox/Condo';
 import { currentPorts } from '../../dev/stack/ports';
 import { at } from '../support/time';
 
-const FREE_RANGE = 'Bay A1, free, 14:30 to 00:00';
+const FREE_RANGE = 'Bay A1, free, 14:30 to midnight';
 const CONFIRM = 'Confirm reservation';
 
 test('a free range is booked in two taps, and a neighbour’s grid shows it at once', async ({
@@ -27,6 +27,9 @@ test('a free range is booked in two taps, and a neighbour’s grid shows it at o
   ]);
 
   await phone.button('Back').click();
+  await phone.button('15:15, Mine').click();
+  await expect(phone.role('heading', 'Reservation')).toBeVisible();
+  await phone.page.goBack();
   await expect(phone.button('15:15, Mine')).toBeVisible();
 });
 
@@ -37,7 +40,7 @@ test('acceptance 4 and 5: an overlap and 300 minutes are named, and cannot be co
 }) => {
   await book(building.ana, building.c1, at('18:00'));
   await phone.launchAs(building.bruno, building.condoId);
-  await phone.button('Bay A1, free, 19:00 to 00:00').click();
+  await phone.button('Bay A1, free, 19:00 to midnight').click();
 
   await phone.field('Start').fill('18:30');
   await expect(phone.text('That time overlaps another reservation.')).toBeVisible();

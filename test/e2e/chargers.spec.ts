@@ -27,7 +27,7 @@ test('acceptance 3: a first 7.4 kW charger appears all free on a member’s open
 
   await expect(phone.button('Bay A1, Type 2 · 7.4 kW, Free now, 0% today')).toBeVisible();
   await expect(secondPhone.text('Garage B2 · Type 2 · 7.4 kW')).toBeVisible();
-  await expect(secondPhone.button('Timeline of Bay A1: free, 14:15 to 00:00')).toBeVisible();
+  await expect(secondPhone.button('Timeline of Bay A1: free, 14:15 to midnight')).toBeVisible();
   expect(await allOf(sandbox, 'chargers', condo.condoId)).toMatchObject([
     { label: 'Bay A1', powerKw: 7.4, active: true },
   ]);

@@ -60,7 +60,11 @@ test('a member’s page lifts a block, removes, appoints and steps down', async 
   await phone.button('Lift block').click();
   await expect(phone.text('Blocked after no-shows')).toHaveCount(0);
   expect(await allOf(sandbox, 'blocks', condoId)).toEqual([]);
-  await phone.button('Remove member').click();
+  await phone.button('Change unit').click();
+  await phone.field('Unit').fill(' 5D ');
+  await phone.button('Save').click();
+  await expect(phone.text('5D')).toBeVisible();
+  await phone.button('Remove member').dblclick();
   await expect(phone.text(/^1 reservation will be cancelled/)).toBeVisible();
   await phone.button('Remove member').click();
   await expect(phone.text('Bruno Lima was removed')).toBeVisible();

@@ -14,7 +14,7 @@ test('acceptance 7: a no-show frees the slot, and can be disputed', async ({
   const made = await book(ana, c1, at('Wed 10:00'));
   await passTo(at('Wed 10:10'));
   await phone.launchAs(ana, condoId);
-  await expect(phone.button('Bay A1, free, 11:00 to 00:00')).toBeVisible();
+  await expect(phone.button('Bay A1, free, 11:00 to midnight')).toBeVisible();
   await phone.button('Check in, Bay A1, by 10:15').click();
 
   await passTo(at('Wed 10:15'));
@@ -33,7 +33,7 @@ test('acceptance 7: a no-show frees the slot, and can be disputed', async ({
   ]);
 
   await phone.button('Back').click();
-  await expect(phone.button('Bay A1, free, 10:30 to 00:00')).toBeVisible();
+  await expect(phone.button('Bay A1, free, 10:30 to midnight')).toBeVisible();
 });
 
 test('acceptance 12: the third no-show stops new bookings, and says until when', async ({
@@ -57,7 +57,7 @@ test('acceptance 12: the third no-show stops new bookings, and says until when',
   const refusal = 'After repeated no-shows, you cannot book until 15 June, 17:15.';
   await expect(phone.text(refusal)).toBeVisible();
   await phone.tab('Availability').click();
-  await phone.button('Bay A1, free, 17:30 to 00:00').click();
+  await phone.button('Bay A1, free, 17:30 to midnight').click();
   await expect(phone.page.getByRole('dialog').getByText(refusal)).toBeVisible();
   await expect(phone.button('Confirm reservation')).toBeDisabled();
   await expect(book(ana, c1, at('18:00'))).rejects.toThrow('blocked');

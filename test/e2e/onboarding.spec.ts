@@ -126,7 +126,7 @@ test('a removed member’s open app returns to the picker at once', async ({
   building: { ana, helena, condoId },
 }) => {
   await phone.launchAs(ana, condoId);
-  await phone.button(/^Bay A1, free, 14:30 to 00:00/).click();
+  await phone.button(/^Bay A1, free, 14:30 to midnight/).click();
   await expect(phone.button('Confirm reservation')).toBeVisible();
   await helena.call('removeMember', { condoId, userId: ana.uid });
   await expect(phone.text(/^An administrator removed you/)).toBeVisible();

@@ -31,7 +31,7 @@ test('the Overnight preset allows 10 hours at night, but not 5 by day', async ({
     advanceDays: 30,
   });
 
-  await secondPhone.button('Bay A1, free, 14:30 to 00:00').click();
+  await secondPhone.button('Bay A1, free, 14:30 to midnight').click();
   await secondPhone.radio('4 h').click();
   await secondPhone.button('Increase Duration').click({ clickCount: 4 });
   await expect(secondPhone.text('Today 14:30 – 19:30')).toBeVisible();

@@ -41,6 +41,7 @@ const ACCESS = {
   approveMembers: ADMIN,
   removeMember: ADMIN,
   setRole: ADMIN,
+  setUnit: ADMIN,
   saveStation: ADMIN,
   saveCharger: ADMIN,
   addChargers: ADMIN,

@@ -106,8 +106,11 @@ export const en: Wording = {
     title: `Problem reported at ${charger}`,
     body: PROBLEMS[problem],
   }),
-  problem_resolved: ({ charger }) => ({
+  problem_resolved: ({ charger, problem }) => ({
     title: 'Your report was reviewed',
-    body: `An administrator has closed your report about ${charger}.`,
+    body:
+      problem === 'dispute'
+        ? `An administrator decided that your no-show at ${charger} still counts.`
+        : `An administrator has closed your report about ${charger}.`,
   }),
 };

@@ -106,8 +106,11 @@ export const pt: Wording = {
     title: `Problema relatado em ${charger}`,
     body: PROBLEMS[problem],
   }),
-  problem_resolved: ({ charger }) => ({
+  problem_resolved: ({ charger, problem }) => ({
     title: 'Seu relato foi analisado',
-    body: `Um administrador encerrou seu relato sobre ${charger}.`,
+    body:
+      problem === 'dispute'
+        ? `Um administrador decidiu manter sua falta em ${charger}.`
+        : `Um administrador encerrou seu relato sobre ${charger}.`,
   }),
 };

@@ -15,7 +15,7 @@ import { closeCondominium, registerCondominium } from '../condominiums/founding'
 import { setEnergyPrice, updateCondominium, updateRules } from '../condominiums/settings';
 import { approveMembers, decideMembership } from '../members/decisions';
 import { joinWithCode, regenerateInviteCode } from '../members/joining';
-import { leaveCondominium, removeMember, setRole } from '../members/roster';
+import { leaveCondominium, removeMember, setRole, setUnit } from '../members/roster';
 import { reportProblem, resolveProblem } from '../oversight/problems';
 import { endReservation, excuseNoShow, liftBlock } from '../oversight/remedies';
 import { demandProfile, usageReport } from '../oversight/reports';
@@ -63,6 +63,7 @@ export const handlers: { [N in CallableName]: Handler<N, Visit> } = {
   approveMembers: withProfile(approveMembers),
   removeMember: withProfile(removeMember),
   setRole: withProfile(setRole),
+  setUnit: withProfile(setUnit),
   leaveCondominium: withProfile(leaveCondominium),
 
   saveStation: withProfile(saveStation),

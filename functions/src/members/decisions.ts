@@ -2,6 +2,7 @@ import type { Condominium } from '@domain/model/building';
 import { memberKey } from '@domain/model/collections';
 import { ASK_AGAIN_AFTER, type Membership } from '@domain/model/people';
 
+import { membershipOf } from './roster';
 import { administer } from '../calls/access';
 import type { Call, Handler } from '../calls/handler';
 import { notify } from '../notices/write';
@@ -26,8 +27,7 @@ function decide(
 export const decideMembership: Handler<'decideMembership'> = (call, request) =>
   administer(call, request.condoId, async (attempt, condo) => {
     const status = request.decision === 'approve' ? 'approved' : 'rejected';
-    const [membership] = await attempt.watch(['memberships', memberKey(condo.id, request.userId)]);
-    if (!membership) refuse({ reason: 'not_found' });
+    const membership = await membershipOf(attempt, condo.id, request.userId);
     if (membership.status === status) return;
     if (membership.status !== 'pending') refuse({ reason: 'request_gone' });
     decide(call, attempt, condo, membership, status);

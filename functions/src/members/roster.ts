@@ -11,6 +11,11 @@ import type { Attempt } from '../store/attempt';
 import { admins } from '../store/queries';
 import { leaveJob, transact } from '../work/work';
 
+export async function membershipOf(attempt: Attempt, condoId: string, userId: string) {
+  const [membership] = await attempt.watch(['memberships', memberKey(condoId, userId)]);
+  return membership ?? refuse({ reason: 'not_found' });
+}
+
 async function requireAnotherAdmin(attempt: Attempt, leaving: Membership): Promise<void> {
   if (!isAdmin(leaving)) return;
   const all = await attempt.watchAll(admins(leaving.condoId));
@@ -31,8 +36,7 @@ export async function endMembership(
 
 export const removeMember: Handler<'removeMember'> = (call, { condoId, userId }) =>
   administer(call, condoId, async (attempt, condo) => {
-    const [membership] = await attempt.watch(['memberships', memberKey(condoId, userId)]);
-    if (!membership) refuse({ reason: 'not_found' });
+    const membership = await membershipOf(attempt, condoId, userId);
     if (membership.status === 'removed') return;
     if (membership.status !== 'approved') refuse({ reason: 'not_approved' });
     await endMembership(attempt, membership, attempt.now + ASK_AGAIN_AFTER);
@@ -54,8 +58,7 @@ export const leaveCondominium: Handler<'leaveCondominium'> = (call, { condoId })
 
 export const setRole: Handler<'setRole'> = (call, { condoId, userId, role }) =>
   administer(call, condoId, async (attempt, condo) => {
-    const [membership] = await attempt.watch(['memberships', memberKey(condoId, userId)]);
-    if (!membership) refuse({ reason: 'not_found' });
+    const membership = await membershipOf(attempt, condoId, userId);
     if (membership.status !== 'approved') refuse({ reason: 'not_approved' });
     if (membership.role === role) return;
     await requireAnotherAdmin(attempt, membership);
@@ -65,4 +68,11 @@ export const setRole: Handler<'setRole'> = (call, { condoId, userId, role }) =>
     }
     const action = role === 'admin' ? 'admin_appointed' : 'admin_stepped_down';
     logActivity(call, attempt, { condoId, action, aboutUserId: userId });
+  });
+
+/** Not the member's own to change, since the usage report splits the bill by unit. */
+export const setUnit: Handler<'setUnit'> = (call, { condoId, userId, unit }) =>
+  administer(call, condoId, async (attempt) => {
+    attempt.put('memberships', { ...(await membershipOf(attempt, condoId, userId)), unit });
+    logActivity(call, attempt, { condoId, action: 'unit_changed', aboutUserId: userId });
   });

@@ -76,7 +76,7 @@ export const resolveProblem: Handler<'resolveProblem'> = async (call, request) =
         refId,
         occasion: digest(id, problem.createdAt),
         topic: 'problem_resolved',
-        params: { charger: label },
+        params: { charger: label, problem: problem.kind },
       });
     }
     logActivity(call, attempt, { condoId, action: 'problem_resolved', aboutUserId: userId, label });

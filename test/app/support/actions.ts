@@ -6,7 +6,7 @@ import { useConnection } from '@/stores/connection';
 export const settle = (step = () => {}) => act(async () => void step());
 
 export const press = (name: string | RegExp, role = 'button') =>
-  settle(() => fireEvent.press(screen.getByRole(role, { name })));
+  settle(() => fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: {} }));
 
 /** The last match, because a stepper and the field inside it share their label. */
 export const fill = (label: string | RegExp, text: string) =>

@@ -1,8 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
+import { Linking, Platform } from 'react-native';
 
 import type { NoticeToggles, User } from '@domain/model/people';
 
+import { Item } from '@/components/Item';
 import { Labelled } from '@/components/Labelled';
 import { ItemPanel } from '@/components/Panel';
 import { ToggleItem } from '@/components/ToggleItem';
@@ -14,6 +16,9 @@ import { PermissionBanner } from '@/screens/account/PermissionBanner';
 import { useOffline } from '@/stores/connection';
 
 const NAMES = ['reminders', 'queue', 'opportunities', 'building', 'email'] as const;
+
+/** From Android 14, reminders may ring late unless the person allows exact alarms. */
+const needsAlarmConsent = () => Platform.OS === 'android' && Platform.Version >= 34;
 
 interface ChoiceProps {
   name: keyof NoticeToggles;
@@ -67,6 +72,13 @@ export function NoticeChoices({ user }: { user: User }) {
             onWanted={setWanted}
           />
         ))}
+        {needsAlarmConsent() && (
+          <Item
+            title={t('inbox.permission.exact')}
+            detail={t('inbox.permission.exactHint')}
+            onPress={() => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')}
+          />
+        )}
       </ItemPanel>
       <Txt kind="small">{t('profile.togglesNote')}</Txt>
     </Labelled>

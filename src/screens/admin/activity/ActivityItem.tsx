@@ -15,6 +15,7 @@ const LOOKS: Record<AdminAction, [IconName, Tone]> = {
   member_rejected: ['person-remove', 'danger'],
   member_removed: ['person-remove', 'danger'],
   admin_appointed: ['shield-checkmark', 'green'],
+  unit_changed: ['home', 'neutral'],
   admin_stepped_down: ['shield-outline', 'neutral'],
   invite_code_replaced: ['key', 'neutral'],
   details_changed: ['business', 'neutral'],

@@ -11,13 +11,15 @@ import { useWords } from '@/i18n/Words';
 import { ConfirmCall } from '@/screens/shared/ConfirmCall';
 import { useNow } from '@/stores/clock';
 
+import { UnitSheet } from './UnitSheet';
+
 /** What an administrator can do to a member. They themselves leave from Settings. */
 export function MemberActions({ member }: { member: Membership }) {
   const { condoId, userId, name, role } = member;
   const { t } = useWords();
   const isSelf = useUserId() === userId;
   const count = cancellable(member.holds, useNow()).length;
-  const [question, setQuestion] = useState<'role' | 'removal' | null>(null);
+  const [question, setQuestion] = useState<'unit' | 'role' | 'removal' | null>(null);
   const close = () => setQuestion(null);
 
   const demotion = isSelf ? 'stepDown' : 'demote';
@@ -25,6 +27,11 @@ export function MemberActions({ member }: { member: Membership }) {
   return (
     <>
       <ItemPanel>
+        <Item
+          lead={<Emblem icon="home" />}
+          title={t('member.unit.action')}
+          onPress={() => setQuestion('unit')}
+        />
         <Item
           lead={<Emblem icon="shield-checkmark" tone="blue" />}
           title={t(`member.${change}.action`)}
@@ -39,6 +46,7 @@ export function MemberActions({ member }: { member: Membership }) {
           />
         )}
       </ItemPanel>
+      {question === 'unit' && <UnitSheet member={member} onClose={close} />}
       {question === 'role' && (
         <ConfirmCall
           callable="setRole"

@@ -10,6 +10,7 @@ import { ItemPanel } from '@/components/Panel';
 import { Txt } from '@/components/Txt';
 import type { SetUpStep } from '@/hooks/useSetUp';
 import { useWords } from '@/i18n/Words';
+import { AddChargersSheet } from '@/screens/admin/chargers/AddChargersSheet';
 import { usePosters } from '@/screens/admin/chargers/usePosters';
 import { corner, space, themed } from '@/theme';
 
@@ -27,15 +28,15 @@ export function SetUpChecklist({ done }: { done: Record<SetUpStep, boolean> }) {
   const { t } = useWords();
   const styles = useStyles();
   const posters = usePosters();
-  const [isChoosingRules, setChoosingRules] = useState(false);
+  const [sheet, setSheet] = useState<'charger' | 'rules' | null>(null);
   const doneCount = STEPS.filter(([step]) => done[step]).length;
   const [next] = STEPS.find(([step]) => !done[step]) ?? [];
 
-  const openChargers = () => navigation.navigate('Home', { screen: 'Chargers' });
+  const addCharger = () => setSheet('charger');
   const take: Record<SetUpStep, () => void> = {
-    charger: openChargers,
-    rules: () => (done.rules ? navigation.navigate('Rules') : setChoosingRules(true)),
-    posters: done.charger ? posters.print : openChargers,
+    charger: done.charger ? () => navigation.navigate('Home', { screen: 'Chargers' }) : addCharger,
+    rules: () => (done.rules ? navigation.navigate('Rules') : setSheet('rules')),
+    posters: done.charger ? posters.print : addCharger,
     neighbours: () => navigation.navigate('Home', { screen: 'Members' }),
   };
 
@@ -72,7 +73,8 @@ export function SetUpChecklist({ done }: { done: Record<SetUpStep, boolean> }) {
           />
         ))}
       </ItemPanel>
-      {isChoosingRules && <PresetSheet onClose={() => setChoosingRules(false)} />}
+      {sheet === 'charger' && <AddChargersSheet onClose={() => setSheet(null)} />}
+      {sheet === 'rules' && <PresetSheet onClose={() => setSheet(null)} />}
     </>
   );
 }

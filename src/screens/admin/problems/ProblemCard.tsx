@@ -57,8 +57,7 @@ export function ProblemCard({ problem }: { problem: Problem }) {
         <Button
           compact
           look="secondary"
-          icon="checkmark"
-          label={t('problems.resolve')}
+          label={t(kind === 'dispute' ? 'problems.uphold' : 'problems.resolve')}
           pending={resolve.pending}
           needsConnection
           onPress={async () =>

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { MemberUsage, UnitUsage } from '@domain/reports/usage';
+import { monthInterval, shiftMonth } from '@domain/time/zone';
 
+import { Button } from '@/components/Button';
 import { Emblem } from '@/components/Emblem';
 import { EmptyView } from '@/components/EmptyView';
 import { Item } from '@/components/Item';
@@ -28,7 +30,8 @@ import { UsageTotals } from './UsageTotals';
 export function UsageReportScreen() {
   const { t, today, language } = useWords();
   const { condo } = useBuilding();
-  const [month, setMonth] = useState(today.slice(0, 7));
+  const thisMonth = today.slice(0, 7);
+  const [month, setMonth] = useState(thisMonth);
   const [grouping, setGrouping] = useState<Grouping>('units');
   const [isPricing, setPricing] = useState(false);
   const answer = useAnswer('usageReport', { condoId: condo.id, month });
@@ -62,7 +65,11 @@ export function UsageReportScreen() {
     </Column>
   );
   const unused = (
-    <EmptyView drawing="chart" title={t('reports.none')} text={t('reports.noneHint')} />
+    <EmptyView drawing="chart" title={t('reports.none')} text={t('reports.noneHint')}>
+      {month === thisMonth && condo.createdAt < monthInterval(month, condo.timeZone).start && (
+        <Button label={t('reports.lastMonth')} onPress={() => setMonth(shiftMonth(month, -1))} />
+      )}
+    </EmptyView>
   );
 
   return (

@@ -1,9 +1,14 @@
 import { useState } from 'react';
 import * as v from 'valibot';
 
+import { maxKwh } from '@domain/booking/chargers';
 import { requests } from '@domain/contract/requests';
 import type { Reservation } from '@domain/model/reservations';
+import { parseDecimal } from '@domain/text/typing';
+import { minutesOf } from '@domain/time/intervals';
+import { MINUTE } from '@domain/time/units';
 
+import { Callout } from '@/components/Callout';
 import { Input } from '@/components/Input';
 import { Txt } from '@/components/Txt';
 import { useCallable } from '@/hooks/useAction';
@@ -23,8 +28,10 @@ interface EnergySheetProps {
 /** Checks out of an active reservation, or records the kWh of a completed one. */
 export function EnergySheet({ reservation, onClose }: EnergySheetProps) {
   const { t, format } = useWords();
-  const hasTimeLeft = useNow() < reservation.end;
-  const charger = useBuilding().chargerById.get(reservation.chargerId)?.label;
+  const now = useNow();
+  const hasTimeLeft = now < reservation.end;
+  const { label: charger, powerKw = Infinity } =
+    useBuilding().chargerById.get(reservation.chargerId) ?? {};
   // The reservation turns completed a moment before the sheet closes.
   const [isLeaving] = useState(reservation.status === 'active');
   const checkOut = useCallable('checkOut');
@@ -37,6 +44,11 @@ export function EnergySheet({ reservation, onClose }: EnergySheetProps) {
         .then(closing(onClose, t(isLeaving ? 'energy.checkedOut' : 'energy.saved'))),
   });
 
+  const stay = {
+    start: reservation.checkInAt ?? now,
+    end: (reservation.checkOutAt ?? now) + MINUTE,
+  };
+  const mostKwh = maxKwh({ powerKw }, minutesOf(stay));
   const editTitle = reservation.kWh === null ? 'energy.add' : 'energy.change';
   const time = format.time(reservation.end);
   return (
@@ -64,6 +76,12 @@ export function EnergySheet({ reservation, onClose }: EnergySheetProps) {
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
+      {parseDecimal(form.values.kWh) > mostKwh && (
+        <Callout
+          tone="warning"
+          text={t('energy.unlikely', { charger, kWh: format.kWh(mostKwh) })}
+        />
+      )}
     </FormSheet>
   );
 }

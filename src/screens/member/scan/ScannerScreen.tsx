@@ -10,6 +10,7 @@ import { Txt } from '@/components/Txt';
 import { useCamera } from '@/hooks/useCamera';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
+import { TurnsElsewhere } from '@/screens/member/reservations/TurnsElsewhere';
 import { SchemeContext, size, space, themed } from '@/theme';
 
 import { CameraPane } from './CameraPane';
@@ -64,6 +65,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
   return (
     <SchemeContext value="dark">
       <Frame title={t(`scan.title.${scanner.purpose}`)} torch={torch} onClose={navigation.goBack}>
+        <TurnsElsewhere />
         {showsCamera ? (
           <CameraPane camera={camera} scanner={scanner} isTorchOn={isTorchOn} />
         ) : (

@@ -12,6 +12,8 @@ import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
 import { useCodeEntry } from './useCodeEntry';
 
+const WRONG_CODE = ['wrong_charger', 'charger_code_unknown'];
+
 /** Takes codes from the camera and the keyboard, and follows each to its end. */
 export function useScanner(errand: Errand | undefined) {
   const navigation = useNavigation();
@@ -40,6 +42,8 @@ export function useScanner(errand: Errand | undefined) {
       else showReservation(value.reservationId, value.kind === 'charging' ? undefined : value.kind);
     } else if (outcome.failure?.reason === 'offline' || outcome.failure?.reason === 'no_reply') {
       entry.keep(code);
+    } else if (outcome.failure && WRONG_CODE.includes(outcome.failure.reason)) {
+      entry.setCode('');
     }
   }
 
