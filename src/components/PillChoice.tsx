@@ -4,7 +4,7 @@ import { space } from '@/theme';
 
 import { Pill } from './Pill';
 
-export interface Option<T> {
+interface Option<T> {
   value: T;
   label: string;
 }

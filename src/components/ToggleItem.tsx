@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { corner, themed } from '@/theme';
@@ -9,7 +8,6 @@ import { Touchable } from './Touchable';
 interface ToggleItemProps {
   title: string;
   detail?: string;
-  lead?: ReactNode;
   value: boolean;
   disabled?: boolean;
   onChange(value: boolean): void;

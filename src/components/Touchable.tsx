@@ -8,7 +8,7 @@ import {
 
 import { useDeliberatePress } from './useDeliberatePress';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. Nothing can be tapped without one. */
   label: string;
   style?: StyleProp<ViewStyle>;

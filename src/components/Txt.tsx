@@ -5,7 +5,7 @@ import { textStyles, themed, usePalette, type ColourName } from '@/theme';
 
 export type TextKind = keyof typeof textStyles;
 
-export interface TxtProps extends TextProps {
+interface TxtProps extends TextProps {
   kind?: TextKind;
   colour?: ColourName;
   centred?: boolean;

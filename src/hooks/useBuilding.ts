@@ -16,7 +16,7 @@ import { combine, useLiveDocument, useLiveList, type Resource } from './useLive'
 import { useUserId } from './useServices';
 
 /** The open condominium, and the signed-in person's place in it. */
-export interface Building {
+interface Building {
   condo: Condominium;
   rules: Rules;
   stations: Station[];

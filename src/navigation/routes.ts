@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { QueueWish } from '@domain/booking/queue';
 
-export type MemberTabParams = {
+type MemberTabParams = {
   Availability: undefined;
   Reservations: undefined;
   History: undefined;

@@ -5,7 +5,7 @@ import { SECOND, type Instant } from '@domain/time/units';
 
 import { shareFile } from './paperwork';
 
-export interface CalendarEvent extends Interval {
+interface CalendarEvent extends Interval {
   id: string;
   title: string;
   location: string;

@@ -3,7 +3,7 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-export interface TextFile {
+interface TextFile {
   name: string;
   mimeType: string;
   /** Apple's name for the same type. */

@@ -9,7 +9,7 @@ const ROOT = 'plugturn/saved/';
 const CURRENT = `${ROOT}v1/`;
 const KEPT_FOR = 14 * DAY;
 
-export interface Saved<T> {
+interface Saved<T> {
   documents: T[];
   syncedAt: Instant;
 }

@@ -42,6 +42,8 @@ test('acceptance 4 and 5: an overlap and 300 minutes are named, and cannot be co
   await phone.launchAs(building.bruno, building.condoId);
   await phone.button('Bay A1, free, 19:00 to midnight').click();
 
+  await phone.field('Start').fill('01:00');
+  await expect(phone.text('Tomorrow 01:00 – 02:00')).toBeVisible();
   await phone.field('Start').fill('18:30');
   await expect(phone.text('That time overlaps another reservation.')).toBeVisible();
   await expect(phone.button(CONFIRM)).toBeDisabled();

@@ -26,7 +26,7 @@ test('Admin home approves in one tap, follows a charge live and ends a forgotten
   const { reservationId } = await book(ana, c1, at('14:30'), 180);
   await phone.launchAs(helena, condoId, 'manage');
   await expect(
-    phone.button('Bay A1, Free now, 13% booked, Next: Ana Souza, at 14:30'),
+    phone.button('Bay A1, Reserved, 13% booked, Next: Ana Souza, at 14:30'),
   ).toBeVisible();
   await expect(phone.button('Booked today: 6%')).toBeVisible();
   await phone.expectAccessible();

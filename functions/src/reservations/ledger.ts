@@ -15,7 +15,7 @@ import { settleFirst } from './overdue';
 import type { Attempt } from '../store/attempt';
 
 /** Whose reservation it is, and where and when it is to be. */
-export type Placement = Pick<Reservation, 'id' | 'condoId' | 'userId' | 'chargerId'> & Interval;
+type Placement = Pick<Reservation, 'id' | 'condoId' | 'userId' | 'chargerId'> & Interval;
 
 /** Everything that a change to one reservation depends on, as one attempt sees it. */
 export interface Ledger {

@@ -41,7 +41,7 @@ export interface EmailCode {
   expiresAt: Instant;
 }
 
-export interface RateLimit {
+interface RateLimit {
   id: string;
   count: number;
   expiresAt: Instant;

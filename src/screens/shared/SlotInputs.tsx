@@ -1,4 +1,4 @@
-import { memo, type PropsWithChildren } from 'react';
+import { memo, useState, type PropsWithChildren } from 'react';
 
 import { DURATION_BOUNDS } from '@domain/rules/bounds';
 import { SLOT, floorToSlot, type Instant } from '@domain/time/units';
@@ -13,25 +13,31 @@ import { serverNow } from '@/stores/clock';
 interface SlotInputProps {
   label: string;
   value: number;
-  min?: number;
   onChange(value: number): void;
 }
 
+interface TimeInputProps extends SlotInputProps {
+  /** Picked in the evening, 01:00 means tonight. */
+  skipsPast?: boolean;
+}
+
 /** An instant: the steps carry it past midnight, and the picker keeps it on its day if it can. */
-export const TimeInput = memo(function TimeInput(props: PropsWithChildren<SlotInputProps>) {
-  const { label, value, min, onChange, children } = props;
+export const TimeInput = memo(function TimeInput(props: PropsWithChildren<TimeInputProps>) {
+  const { label, value, skipsPast, onChange, children } = props;
   const { timeZone } = useWords();
+  const [rolledTo, setRolledTo] = useState<Instant>();
   function pick(time: string): Instant {
-    const day = dayOf(value, timeZone);
+    // A picker passes through other times on its way, and those must not move the day for good.
+    const day = shiftDay(dayOf(value, timeZone), value === rolledTo ? -1 : 0);
     const sameDay = instantAt(day, time, timeZone);
-    // Picked in the evening, 01:00 means tonight.
-    return sameDay >= floorToSlot(serverNow())
-      ? sameDay
-      : instantAt(shiftDay(day, 1), time, timeZone);
+    const rolls = skipsPast && sameDay < floorToSlot(serverNow());
+    const nextDay = rolls ? instantAt(shiftDay(day, 1), time, timeZone) : undefined;
+    setRolledTo(nextDay);
+    return nextDay ?? sameDay;
   }
   return (
     <Labelled label={label} half>
-      <Stepper label={label} value={value} step={SLOT} min={min} onChange={onChange}>
+      <Stepper label={label} value={value} step={SLOT} onChange={onChange}>
         <TimePicker
           label={label}
           value={clockOf(value, timeZone)}

@@ -17,6 +17,8 @@ const timeZone = 'Europe/Oslo';
 /** The clocks go back on the night after. */
 const FIRST_DAY = Date.parse('2027-10-30T08:00+02:00');
 const MOVES_AT_ONCE = 5;
+/** A sender that is down, and contention that ends in the refusal `busy`. */
+const EXPECTED_EVENTS = ['delivery_failed', 'retries_exhausted'];
 
 async function build(sandbox: Sandbox) {
   const condo = await Condo.register(await sandbox.signUp('Admin'), { timeZone });
@@ -118,7 +120,7 @@ export async function simulate(seed: number, moveCount: number) {
         undefined,
       );
       assert.equal(
-        sandbox.errors.find(({ event }) => event !== 'delivery_failed'),
+        sandbox.errors.find(({ event }) => !EXPECTED_EVENTS.includes(event)),
         undefined,
       );
       before = after;

@@ -89,7 +89,12 @@ function ReserveSheet({ request, first }: { request: ReserveRequest; first: Site
       )}
       {!draft.breach && <RunningSlotNote slot={draft.slot} graceMin={graceMin} />}
       <Row gap={3} wrap>
-        <TimeInput label={t('reserve.start')} value={selection.start} onChange={setStart} />
+        <TimeInput
+          label={t('reserve.start')}
+          value={selection.start}
+          skipsPast
+          onChange={setStart}
+        />
         <DurationInput
           label={t('reserve.duration')}
           value={selection.durationMin}
