@@ -16,7 +16,7 @@ import { CrashBoundary } from '@/screens/account/CrashBoundary';
 import { forgetEverything } from '@/services/savedData';
 import type { Services } from '@/services/types';
 import { useConnection } from '@/stores/connection';
-import { useStoresRestored } from '@/stores/persistence';
+import { useRestored } from '@/stores/persistence';
 import { SchemeContext, size, themed } from '@/theme';
 import { FONT_FILES } from '@/theme/fonts';
 
@@ -54,7 +54,7 @@ function Screens() {
 /** An entry point hands in the services, and anything of its own to draw on top. */
 export function App({ services, children }: PropsWithChildren<{ services: Services }>) {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
-  const isRestored = useStoresRestored();
+  const isRestored = useRestored();
   const phoneZone = usePhoneZone();
   const scheme = useAppearance();
 

@@ -34,7 +34,9 @@ export function usePages<C extends Collection>(query: Query<C>): Pages<Documents
     data,
     hasMore,
     showMore() {
-      if (hasMore) setPaging({ key, pages: pages + 1, known: loaded });
+      // A list reports its end once, and may reach it before the longer listener has answered.
+      const mayHaveMore = hasMore || (!live.data && data?.length === pages * PAGE_SIZE);
+      if (mayHaveMore) setPaging({ key, pages: pages + 1, known: loaded });
     },
   };
 }

@@ -35,11 +35,7 @@ function reuseUnchanged<T extends { id: string }>(before: T[] | undefined, after
 
 /** One listener, shared by everything on screen that wants the same documents. */
 export class Feed<C extends Collection> {
-  private state: FeedState<Documents[C]> = {
-    documents: undefined,
-    status: 'connecting',
-    syncedAt: null,
-  };
+  private state: FeedState<Documents[C]>;
   private readonly readers = new Set<() => void>();
   private stopWatching: Stop | null = null;
 
@@ -47,7 +43,10 @@ export class Feed<C extends Collection> {
     private readonly owner: FeedOwner,
     private readonly source: Source<C>,
     private readonly onAccessLost: () => void,
-  ) {}
+  ) {
+    const saved = source.saveAs && loadSaved<Documents[C]>(owner.userId, source.saveAs);
+    this.state = { documents: undefined, syncedAt: null, ...saved, status: 'connecting' };
+  }
 
   get isInUse(): boolean {
     return this.readers.size > 0;
@@ -82,7 +81,6 @@ export class Feed<C extends Collection> {
         if (wasLive && status === 'denied') this.onAccessLost();
       },
     });
-    if (!this.state.documents) void this.restore();
   };
 
   private stop(): void {
@@ -96,12 +94,6 @@ export class Feed<C extends Collection> {
     const saved = { documents, syncedAt };
     if (this.source.saveAs) void save(this.owner.userId, this.source.saveAs, saved);
     this.update({ ...saved, status });
-  }
-
-  private async restore(): Promise<void> {
-    const { saveAs } = this.source;
-    const saved = saveAs && (await loadSaved<Documents[C]>(this.owner.userId, saveAs));
-    if (saved && !this.state.documents && this.state.status !== 'denied') this.update(saved);
   }
 
   private update(changes: Partial<FeedState<Documents[C]>>): void {

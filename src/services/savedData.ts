@@ -1,4 +1,4 @@
-// What the app last saw, kept on the phone so that it opens without a connection.
+// What the app last saw, kept on the phone so that it opens at once, and without a connection.
 import { DAY, type Instant } from '@domain/time/units';
 
 import { deviceStorage } from './deviceStorage';
@@ -14,42 +14,46 @@ interface Saved<T> {
   syncedAt: Instant;
 }
 
+/** Mirrors the storage, so that the first screen is drawn whole and not read by read. */
+let copies = new Map<string, string | null>();
+
 const folderOf = (userId: string, condoId: string | null) =>
   `${CURRENT}${userId}/${condoId ?? '-'}/`;
 const keyOf = (userId: string, slot: SaveSlot) => folderOf(userId, slot.condoId) + slot.name;
 
-function parse<T>(text: string | null): Saved<T> | null {
+function parse<T>(key: string): Saved<T> | null {
   try {
-    const saved = JSON.parse(text ?? '') as Saved<T>;
+    const saved = JSON.parse(copies.get(key) ?? '{}') as Saved<T>;
     return Array.isArray(saved.documents) ? saved : null;
   } catch {
     return null;
   }
 }
 
-async function keysUnder(prefix: string): Promise<string[]> {
-  return (await deviceStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+export async function restoreSaved(): Promise<void> {
+  const keys = (await deviceStorage.getAllKeys()).filter((key) => key.startsWith(ROOT));
+  copies = new Map(await deviceStorage.multiGet(keys));
 }
 
-export const loadSaved = <T>(userId: string, slot: SaveSlot): Promise<Saved<T> | null> =>
-  deviceStorage.getItem(keyOf(userId, slot)).then(parse<T>, () => null);
+export const loadSaved = <T>(userId: string, slot: SaveSlot) => parse<T>(keyOf(userId, slot));
 
-/** A full disk costs only the offline copy, so it is not an error. */
-export const save = <T>(userId: string, slot: SaveSlot, saved: Saved<T>): Promise<void> =>
-  deviceStorage.setItem(keyOf(userId, slot), JSON.stringify(saved)).catch(() => undefined);
-
-export async function forgetCondominium(userId: string, condoId: string): Promise<void> {
-  await deviceStorage.multiRemove(await keysUnder(folderOf(userId, condoId)));
+export async function save<T>(userId: string, slot: SaveSlot, saved: Saved<T>): Promise<void> {
+  const entry = [keyOf(userId, slot), JSON.stringify(saved)] as const;
+  copies.set(...entry);
+  // A full disk costs only the offline copy, so it is not an error.
+  await deviceStorage.setItem(...entry).catch(() => undefined);
 }
 
-export async function forgetEverything(): Promise<void> {
-  await deviceStorage.multiRemove(await keysUnder(ROOT));
+async function forget(isUnwanted: (key: string) => boolean): Promise<void> {
+  const keys = [...copies.keys()].filter(isUnwanted);
+  for (const key of keys) copies.delete(key);
+  if (keys.length > 0) await deviceStorage.multiRemove(keys);
 }
 
-export async function pruneSaved(now: Instant): Promise<void> {
-  const entries = await deviceStorage.multiGet(await keysUnder(ROOT));
-  const stale = entries.filter(
-    ([key, text]) => !key.startsWith(CURRENT) || (parse(text)?.syncedAt ?? 0) < now - KEPT_FOR,
-  );
-  await deviceStorage.multiRemove(stale.map(([key]) => key));
-}
+export const forgetCondominium = (userId: string, condoId: string) =>
+  forget((key) => key.startsWith(folderOf(userId, condoId)));
+
+export const forgetEverything = () => forget(() => true);
+
+export const pruneSaved = (now: Instant) =>
+  forget((key) => !key.startsWith(CURRENT) || (parse(key)?.syncedAt ?? 0) < now - KEPT_FOR);

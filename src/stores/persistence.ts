@@ -1,7 +1,8 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { createJSONStorage } from 'zustand/middleware';
 
 import { deviceStorage } from '@/services/deviceStorage';
+import { restoreSaved } from '@/services/savedData';
 
 const pending = new Set<string>();
 const listeners = new Set<() => void>();
@@ -26,5 +27,12 @@ function subscribe(listener: () => void) {
   return () => listeners.delete(listener);
 }
 
-export const useStoresRestored = (): boolean =>
-  useSyncExternalStore(subscribe, () => pending.size === 0);
+/** Whether all that the phone has kept is back in memory: the stores and the saved documents. */
+export function useRestored(): boolean {
+  const [hasCopies, setHasCopies] = useState(false);
+  useEffect(() => {
+    const finish = () => setHasCopies(true);
+    restoreSaved().then(finish, finish);
+  }, []);
+  return useSyncExternalStore(subscribe, () => pending.size === 0) && hasCopies;
+}

@@ -1,4 +1,4 @@
-import { Suspense, memo, type ReactNode } from 'react';
+import { Suspense, memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,15 +24,14 @@ export interface SheetContent {
 const Header = memo(function Header({ title, ...drag }: DragProps & { title: string }) {
   const { t } = useWords();
   const styles = useStyles();
+  const isDrawn = useDeferredValue(true, false);
   return (
     <View style={styles.header}>
       <View style={styles.grip} />
       <Txt kind="title" role="heading" aria-level={2} style={styles.title}>
         {title}
       </Txt>
-      <Suspense>
-        <DragToDismiss {...drag} />
-      </Suspense>
+      <Suspense>{isDrawn && <DragToDismiss {...drag} />}</Suspense>
       <RoundButton icon="close" label={t('common.close')} onPress={() => drag.onRelease(true)} />
     </View>
   );
