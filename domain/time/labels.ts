@@ -21,13 +21,18 @@ const DAY_PATTERNS = {
 };
 export type DayStyle = keyof typeof DAY_PATTERNS;
 
-export function dayLabel(day: Day, style: DayStyle, language: Language): string {
+function writeDay(day: Day, style: DayStyle, language: Language): string {
   // Noon is never in the hour that the phone's own zone skips.
   const noon = toZonedTime(Date.parse(`${day}T12:00Z`), 'UTC');
   const label = format(noon, DAY_PATTERNS[style][language], { locale: LOCALES[language] });
   // date-fns leaves the accent off its short Portuguese Saturday.
   return label.replace(/^sab\b/, 'sáb');
 }
+
+const dayLabels: Record<string, string> = {};
+
+export const dayLabel: typeof writeDay = (...args) =>
+  (dayLabels[args.join()] ??= writeDay(...args));
 
 /** As in `UTC+5:30`. */
 export function offsetLabel(instant: Instant, timeZone: string): string {

@@ -57,6 +57,9 @@ export function DatedList<T extends { id: string }>(props: DatedListProps<T>) {
       ListEmptyComponent={pages.data ? props.empty : <NotLoaded resource={pages} />}
       onEndReached={pages.showMore}
       windowSize={5}
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
+      updateCellsBatchingPeriod={16}
       tabIndex={0}
       contentContainerStyle={props.padding}
     />
