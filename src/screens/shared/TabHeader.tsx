@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   heading: { flex: 1, minWidth: 0 },
   identity: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: 10 },
   title: { flexShrink: 1, lineHeight: 22 },
-  mode: { paddingHorizontal: 10, gap: space[1] },
+  mode: { paddingHorizontal: 9 },
 });

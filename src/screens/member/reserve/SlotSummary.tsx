@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { horizon } from '@domain/booking/availability';
 import { maxKwh } from '@domain/booking/chargers';
@@ -14,6 +15,7 @@ import { RoundButton } from '@/components/RoundButton';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
 import { useNow } from '@/stores/clock';
+import { space } from '@/theme';
 
 import type { ReserveDraft } from './useReserveDraft';
 
@@ -43,7 +45,7 @@ export function SlotSummary({ draft, graceMin, onMove }: SlotSummaryProps) {
   return (
     <>
       <Divider />
-      <Row>
+      <Row style={styles.summary}>
         <Column gap={0} fill>
           <Txt kind="heading">{format.slot(slot)}</Txt>
           <Txt kind="small">
@@ -64,3 +66,5 @@ export function SlotSummary({ draft, graceMin, onMove }: SlotSummaryProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ summary: { paddingVertical: space[1] } });
