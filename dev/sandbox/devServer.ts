@@ -1,5 +1,5 @@
+import { sweep } from '../../functions/src/engine/sweep';
 import type { Server } from '../../functions/src/server';
-import { sweep } from '../../functions/src/work/sweep';
 
 export const DEV_HASH_KEY = 'known-to-every-developer';
 

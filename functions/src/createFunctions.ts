@@ -8,9 +8,9 @@ import { requests, type CallableName } from '@domain/contract/requests';
 import { copyProfileToMemberships } from './accounts/profile';
 import { dispatch } from './calls/dispatch';
 import type { Origin } from './calls/handler';
+import { perform } from './engine/perform';
+import { sweep } from './engine/sweep';
 import type { Server } from './server';
-import { perform } from './work/perform';
-import { sweep } from './work/sweep';
 
 function originOf({ auth, rawRequest }: CallableRequest): Origin {
   // Google's front end appends the address that it saw. Earlier entries are the caller's own words.

@@ -3,7 +3,7 @@ import { Suspense, type PropsWithChildren } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SheetHost } from '@/components/sheet/SheetHost';
-import { Launch } from '@/screens/shared/Launch';
+import { Launch } from '@/screens/common/Launch';
 
 /** Waits for a screen's code, and keeps a covered screen out of a browser's tab order. */
 export function ScreenFrame({ children }: PropsWithChildren) {

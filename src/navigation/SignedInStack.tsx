@@ -8,9 +8,9 @@ import { useSessionUpkeep } from '@/hooks/useSessionUpkeep';
 import { usePhoneZone } from '@/i18n/locale';
 import { WordsProvider } from '@/i18n/Words';
 import { DeletionProgress } from '@/screens/account/DeletionProgress';
+import { BuildingGate } from '@/screens/common/BuildingGate';
+import { Launch } from '@/screens/common/Launch';
 import { ReserveSheetHost } from '@/screens/member/reserve/ReserveSheet';
-import { BuildingGate } from '@/screens/shared/BuildingGate';
-import { Launch } from '@/screens/shared/Launch';
 import { useSession } from '@/stores/session';
 
 import { useArrival } from './enter';

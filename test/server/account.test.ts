@@ -1,6 +1,6 @@
 import { Condo, book } from '../../dev/sandbox/Condo';
 import { copyProfileToMemberships } from '../../functions/src/accounts/profile';
-import { perform } from '../../functions/src/work/perform';
+import { perform } from '../../functions/src/engine/perform';
 import { at } from '../support/time';
 import { Crash, dyingAfter } from './support/faults';
 import { dump } from './support/invariants';

@@ -1,5 +1,5 @@
 import { book } from '../../dev/sandbox/Condo';
-import { sweep } from '../../functions/src/work/sweep';
+import { sweep } from '../../functions/src/engine/sweep';
 import { at, justBefore } from '../support/time';
 import { dyingAfter, interruptedBy } from './support/faults';
 import { outcome, outcomes, refusal, scenario } from './support/scenario';

@@ -1,7 +1,7 @@
 import { MINUTE } from '@domain/time/units';
 
 import { book } from '../../dev/sandbox/Condo';
-import { sweep } from '../../functions/src/work/sweep';
+import { sweep } from '../../functions/src/engine/sweep';
 import { at, justBefore } from '../support/time';
 import { outcome, scenario } from './support/scenario';
 

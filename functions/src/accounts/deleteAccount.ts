@@ -4,9 +4,9 @@ import { endMembership } from '../members/roster';
 import { refuse } from '../refuse';
 import { eraseAccount } from './erase';
 import { erasureJobId } from './profile';
+import { leaveJob, transact } from '../engine/work';
 import { keyedDigest } from '../store/ids';
 import { having } from '../store/queries';
-import { leaveJob, transact } from '../work/work';
 
 /** Needs no profile, so that an interrupted deletion can be asked for again. */
 export const deleteAccount: Handler<'deleteAccount', Visit> = async (visit) => {

@@ -1,6 +1,6 @@
 import type { Handler } from '../calls/handler';
+import { transact } from '../engine/work';
 import { digest } from '../store/ids';
-import { transact } from '../work/work';
 
 /** Stored by the token's hash, so a shared phone changes owner instead of gaining a second one. */
 export const registerDevice: Handler<'registerDevice'> = (call, { token, platform }) =>

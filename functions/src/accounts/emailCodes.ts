@@ -4,11 +4,11 @@ import { MINUTE } from '@domain/time/units';
 
 import { allow, refund, throttled } from './throttle';
 import type { Handler, Visit } from '../calls/handler';
+import { logFailure } from '../engine/failures';
+import { transact } from '../engine/work';
 import { codeMail } from '../mail/messages';
 import { refuse, refuseIf } from '../refuse';
 import { keyedDigest, randomCode } from '../store/ids';
-import { logFailure } from '../work/failures';
-import { transact } from '../work/work';
 
 const TRIES_PER_CODE = 5;
 

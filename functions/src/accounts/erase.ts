@@ -2,12 +2,12 @@ import { asDue, checkedOut, isLive } from '@domain/booking/lifecycle';
 import { DELETED_USER, type Membership } from '@domain/model/people';
 
 import { unlessMissing } from './profile';
+import type { Work } from '../engine/work';
 import { amend, clearMember } from '../reservations/clearing';
 import type { Ledger } from '../reservations/ledger';
 import { record } from '../reservations/record';
 import { settle } from '../reservations/settle';
 import { having } from '../store/queries';
-import type { Work } from '../work/work';
 
 function completeIfActive(ledger: Ledger): void {
   const { attempt, stored } = ledger;

@@ -7,11 +7,11 @@ import type { Instant } from '@domain/time/units';
 
 import { isCurrentSession } from '../calls/access';
 import type { Handler, Visit } from '../calls/handler';
+import { codeOf } from '../engine/failures';
+import { transact, type Work } from '../engine/work';
 import { refuse } from '../refuse';
 import { digest } from '../store/ids';
 import { having } from '../store/queries';
-import { codeOf } from '../work/failures';
-import { transact, type Work } from '../work/work';
 
 /** Gives null where Firebase Auth has no such user. */
 export const unlessMissing = <T>(request: Promise<T>): Promise<T | null> =>

@@ -6,8 +6,8 @@ import { redeemCode } from './emailCodes';
 import { blankProfile, erasureJobId, unlessMissing } from './profile';
 import { isCurrentSession } from '../calls/access';
 import type { Handler, Visit } from '../calls/handler';
+import { transact } from '../engine/work';
 import { having } from '../store/queries';
-import { transact } from '../work/work';
 
 export const verifyEmailCode: Handler<'verifyEmailCode', Visit> = async (visit, request) => {
   const { auth, store, token } = visit;

@@ -1,9 +1,9 @@
 import { DAY, HOUR, MINUTE, SECOND, type Instant } from '@domain/time/units';
 
+import { transact, type Work } from '../engine/work';
 import { refuse } from '../refuse';
 import type { Attempt } from '../store/attempt';
 import { keyedDigest } from '../store/ids';
-import { transact, type Work } from '../work/work';
 
 const ALLOWANCES = {
   codesPerAddress: { count: 10, per: DAY },

@@ -4,8 +4,8 @@ import type { Membership, User } from '@domain/model/people';
 
 import { refuse } from '../refuse';
 import type { Call, Token } from './handler';
+import { transact } from '../engine/work';
 import type { Attempt } from '../store/attempt';
-import { transact } from '../work/work';
 
 /** The sign-in by code that set the cut-off may fall in the same second. firestore.rules agrees. */
 export const isCurrentSession = (token: Token, { sessionCutoff }: User): boolean =>

@@ -8,7 +8,7 @@ import { refuse } from '../refuse';
 import type { Server } from '../server';
 import type { Origin } from './handler';
 import { handlers } from './handlers';
-import { perform } from '../work/perform';
+import { perform } from '../engine/perform';
 
 const OPEN_TO_ALL: CallableName[] = ['serverTime', 'requestEmailCode', 'verifyEmailCode'];
 

@@ -4,7 +4,7 @@ import type { ReplyOf } from '@domain/contract/replies';
 import type { CallableName, ParsedRequest } from '@domain/contract/requests';
 import type { User } from '@domain/model/people';
 
-import type { Work } from '../work/work';
+import type { Work } from '../engine/work';
 
 export type Token = Pick<DecodedIdToken, 'uid' | 'auth_time' | 'firebase'>;
 

@@ -5,12 +5,12 @@ import { CHARGER_CODE_LENGTH } from '@domain/text/codes';
 import { changeOf, offerNewTime, refuseIfForeign } from './service';
 import { administer } from '../calls/access';
 import type { Call, Handler } from '../calls/handler';
+import { leaveJob } from '../engine/work';
 import { logActivity } from '../oversight/activity';
 import { refuse } from '../refuse';
 import type { Attempt } from '../store/attempt';
 import { randomCode } from '../store/ids';
 import { having } from '../store/queries';
-import { leaveJob } from '../work/work';
 
 type ChargerFields = Omit<Charger, 'closures'>;
 

@@ -6,9 +6,9 @@ import { ownCharger } from './chargers';
 import { offerNewTime } from './service';
 import { administer } from '../calls/access';
 import type { Handler } from '../calls/handler';
+import { leaveJob } from '../engine/work';
 import { logActivity } from '../oversight/activity';
 import { refuse } from '../refuse';
-import { leaveJob } from '../work/work';
 
 export const closeCharger: Handler<'closeCharger'> = (call, request) =>
   administer(call, request.condoId, async (attempt) => {

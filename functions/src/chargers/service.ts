@@ -2,9 +2,9 @@ import { RULE_BOUNDS } from '@domain/rules/bounds';
 import type { Interval } from '@domain/time/intervals';
 import { DAY, floorToSlot } from '@domain/time/units';
 
+import { leaveJob } from '../engine/work';
 import { refuse } from '../refuse';
 import type { Attempt } from '../store/attempt';
-import { leaveJob } from '../work/work';
 
 /** Ids come from the client, so one may name a document of another condominium. */
 export function refuseIfForeign(document: { condoId: string } | null, condoId: string): void {

@@ -2,11 +2,11 @@ import { LIMITS } from '@domain/contract/fields';
 
 import { administer } from '../calls/access';
 import type { Handler } from '../calls/handler';
+import { leaveJob } from '../engine/work';
 import { logActivity } from '../oversight/activity';
 import { refuse } from '../refuse';
 import { changeOf, offerNewTime, refuseIfForeign } from './service';
 import { having } from '../store/queries';
-import { leaveJob } from '../work/work';
 
 export const saveStation: Handler<'saveStation'> = (call, { stationId: id, ...station }) =>
   administer(call, station.condoId, async (attempt) => {

@@ -5,11 +5,11 @@ import { SLOT_MINUTES } from '@domain/time/units';
 
 import { administer, requireAdmin } from '../calls/access';
 import type { Handler } from '../calls/handler';
+import { leaveJob, transact } from '../engine/work';
 import { issueInviteCode, newMembership } from '../members/joining';
 import { refuse } from '../refuse';
 import { digest } from '../store/ids';
 import { having, twoMembers } from '../store/queries';
-import { leaveJob, transact } from '../work/work';
 
 export const registerCondominium: Handler<'registerCondominium'> = (call, request) =>
   transact(call, async (attempt) => {

@@ -1,9 +1,9 @@
 import { administer } from '../calls/access';
 import type { Handler } from '../calls/handler';
+import { leaveJob } from '../engine/work';
 import { logActivity } from '../oversight/activity';
 import { refuse } from '../refuse';
 import { having } from '../store/queries';
-import { leaveJob } from '../work/work';
 
 export const updateCondominium: Handler<'updateCondominium'> = (call, { condoId, ...details }) =>
   administer(call, condoId, async (attempt, condo) => {

@@ -1,6 +1,6 @@
+import { transact, type Work } from '../engine/work';
 import type { Task } from '../store/documents';
 import { having } from '../store/queries';
-import { transact, type Work } from '../work/work';
 
 const MEMBERSHIPS_PER_COMMIT = 200;
 

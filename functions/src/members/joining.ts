@@ -8,13 +8,13 @@ import { sharedProfile } from '../accounts/profile';
 import { guess } from '../accounts/throttle';
 import { administer } from '../calls/access';
 import type { Handler } from '../calls/handler';
+import { transact } from '../engine/work';
 import { notifyAdmins } from '../notices/write';
 import { logActivity } from '../oversight/activity';
 import { refuse } from '../refuse';
 import type { Attempt } from '../store/attempt';
 import { digest, randomCode } from '../store/ids';
 import { having } from '../store/queries';
-import { transact } from '../work/work';
 
 export const newMembership = (condo: Condominium, user: User, now: Instant): Membership => ({
   id: memberKey(condo.id, user.id),

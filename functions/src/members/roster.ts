@@ -4,12 +4,12 @@ import type { Instant } from '@domain/time/units';
 
 import { administer, isAdmin } from '../calls/access';
 import type { Handler } from '../calls/handler';
+import { leaveJob, transact } from '../engine/work';
 import { notify } from '../notices/write';
 import { logActivity } from '../oversight/activity';
 import { refuse } from '../refuse';
 import type { Attempt } from '../store/attempt';
 import { admins } from '../store/queries';
-import { leaveJob, transact } from '../work/work';
 
 export async function membershipOf(attempt: Attempt, condoId: string, userId: string) {
   const [membership] = await attempt.watch(['memberships', memberKey(condoId, userId)]);

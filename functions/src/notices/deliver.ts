@@ -4,10 +4,10 @@ import { isQuietHour } from '@domain/notices/opportunities';
 import { noticeText } from '@domain/notices/text';
 import { TOPICS, type Notice } from '@domain/notices/topics';
 
+import { logFailure } from '../engine/failures';
 import { noticeMail } from '../mail/messages';
 import type { Server } from '../server';
 import { having } from '../store/queries';
-import { logFailure } from '../work/failures';
 
 /** The sends of one notice, as its reader's toggles allow them. */
 async function startSends({ store, mail, push }: Server, notice: Notice): Promise<Promise<void>[]> {

@@ -8,10 +8,10 @@ import { dayOf } from '@domain/time/zone';
 
 import { noticeId, notify, type Draft } from './write';
 import { loadCharger, loadSetting } from '../condominiums/load';
+import { transact, type Work } from '../engine/work';
 import type { Job } from '../store/documents';
 import { digest } from '../store/ids';
 import { chargerOccupancyFrom, opportunityAudience, runningBlocks } from '../store/queries';
-import { transact, type Work } from '../work/work';
 
 const MEMBERS_PER_COMMIT = 100;
 

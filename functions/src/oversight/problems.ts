@@ -6,12 +6,12 @@ import type { Reservation } from '@domain/model/reservations';
 
 import { administer } from '../calls/access';
 import type { Handler } from '../calls/handler';
+import { transact } from '../engine/work';
 import { noticeId, notify, notifyAdmins, type Draft } from '../notices/write';
 import { refuse } from '../refuse';
 import { logActivity } from './activity';
 import { chargerDays, openLedger, ownReservation, type Ledger } from '../reservations/ledger';
 import { digest } from '../store/ids';
-import { transact } from '../work/work';
 
 /** One report of each kind per reservation and charger, so that sending it twice is harmless. */
 export const problemId = ({ id, chargerId }: Reservation, kind: ProblemKind): string =>

@@ -9,9 +9,9 @@ import { notify, notifyDriver, slotOf } from '../notices/write';
 import { refuse } from '../refuse';
 import { logActivity, logRemedy } from './activity';
 import { problemId } from './problems';
+import { transact } from '../engine/work';
 import { currentReservation, openLedger, type Ledger } from '../reservations/ledger';
 import { record } from '../reservations/record';
-import { transact } from '../work/work';
 
 async function remedy(
   call: Call,

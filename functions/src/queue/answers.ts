@@ -1,13 +1,13 @@
 import { spanOf } from '@domain/booking/lifecycle';
 
 import type { Call, Handler } from '../calls/handler';
+import { transact } from '../engine/work';
 import { refuse } from '../refuse';
 import { dropEntry, putEntry } from './entries';
 import { enforceRules, openLedger } from '../reservations/ledger';
 import { settleFirst } from '../reservations/overdue';
 import { record } from '../reservations/record';
 import type { Attempt } from '../store/attempt';
-import { transact } from '../work/work';
 
 /** The caller's entry and the reservation offered to it, once a lapsed offer is settled. */
 async function ownEntry(call: Call, attempt: Attempt, entryId: string) {

@@ -2,10 +2,10 @@ import { dueEntryStatus, isQueued } from '@domain/booking/queue';
 import { memberKey } from '@domain/model/collections';
 import type { QueueEntry } from '@domain/model/reservations';
 
+import { leaveJob, transact, type Work } from '../engine/work';
 import { openLedger, type Ledger } from '../reservations/ledger';
 import { record } from '../reservations/record';
 import type { Attempt } from '../store/attempt';
-import { leaveJob, transact, type Work } from '../work/work';
 
 /** Stores an entry, and has the places of the others brought up to date. */
 export function putEntry(attempt: Attempt, entry: Omit<QueueEntry, 'dueAt'>): void {

@@ -7,10 +7,10 @@ import { DAY } from '@domain/time/units';
 
 import type { Handler } from '../calls/handler';
 import { loadStanding } from '../condominiums/load';
+import { transact } from '../engine/work';
 import { refuse, refuseIf } from '../refuse';
 import { dropEntry, putEntry } from './entries';
 import { waitingEntries } from '../store/queries';
-import { transact } from '../work/work';
 
 /** Long enough for the picture of demand to count it. */
 const ENTRY_LIFETIME = 60 * DAY;

@@ -9,6 +9,7 @@ import { SECOND } from '@domain/time/units';
 import { dayOf } from '@domain/time/zone';
 
 import { loadCharger, loadSetting } from '../condominiums/load';
+import { transact, type Work } from '../engine/work';
 import { notify, slotOf } from '../notices/write';
 import { Refused } from '../refuse';
 import { putEntry } from './entries';
@@ -17,7 +18,6 @@ import { draft, record } from '../reservations/record';
 import type { FreedTime, Job } from '../store/documents';
 import { digest } from '../store/ids';
 import { chargerOccupancyFrom, waitingEntries } from '../store/queries';
-import { transact, type Work } from '../work/work';
 
 const RECHECK_OCCUPIED_AFTER = 30 * SECOND;
 

@@ -1,6 +1,6 @@
+import { transact, type Work } from '../engine/work';
 import type { Task } from '../store/documents';
 import { waitingEntries } from '../store/queries';
-import { transact, type Work } from '../work/work';
 
 /** Members read only their own entry, so each one carries its place. */
 export async function renumberQueue(work: Work, task: Task<'renumber_queue'>): Promise<void> {

@@ -9,8 +9,8 @@ import { chargerIdForCode, identifyCharger } from '../chargers/codes';
 import { refuse } from '../refuse';
 import { enforceRules, openLedger, ownReservation, type Ledger } from './ledger';
 import { draft, record } from './record';
+import { transact } from '../engine/work';
 import { digest } from '../store/ids';
-import { transact } from '../work/work';
 
 function recordArrival(ledger: Ledger, reservation: Reservation, changes?: Partial<Membership>) {
   const { attempt, charger } = ledger;

@@ -7,10 +7,10 @@ import { currentReservation, enforceRules, openLedger, ownReservation } from './
 import { draft, record } from './record';
 import { requireAdmin } from '../calls/access';
 import type { Handler } from '../calls/handler';
+import { transact } from '../engine/work';
 import { logRemedy } from '../oversight/activity';
 import { refuse } from '../refuse';
 import { digest } from '../store/ids';
-import { transact } from '../work/work';
 
 export const createReservation: Handler<'createReservation'> = (call, request) =>
   transact(call, async (attempt) => {

@@ -9,11 +9,11 @@ import { overlaps } from '@domain/time/intervals';
 
 import { cancel } from './cancel';
 import { openLedger, type Ledger } from './ledger';
+import { transact, type Work } from '../engine/work';
 import { deliver } from '../notices/deliver';
 import { dropEntry } from '../queue/entries';
 import type { Job } from '../store/documents';
 import { bookedOnCharger } from '../store/queries';
-import { transact, type Work } from '../work/work';
 
 /** Runs `change` on the reservation's ledger, if the reservation still exists. */
 export const amend = (work: Work, id: string, change: (ledger: Ledger) => Promise<void> | void) =>

@@ -17,8 +17,8 @@ import { DAY, floorToSlot, nextBoundary, type Instant } from '@domain/time/units
 import { daysTouched } from '@domain/time/zone';
 
 import type { Ledger } from './ledger';
+import { leaveJob } from '../engine/work';
 import { digest } from '../store/ids';
-import { leaveJob } from '../work/work';
 
 /** A new reservation at the ledger's placement. */
 export function draft(ledger: Ledger, source: Reservation['source']): Reservation {

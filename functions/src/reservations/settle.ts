@@ -14,9 +14,9 @@ import { byStart, overlaps } from '@domain/time/intervals';
 import { chargerDays, openLedger, type Ledger } from './ledger';
 import { settleFirst } from './overdue';
 import { record } from './record';
+import { transact, type Work } from '../engine/work';
 import { notify, notifyDriver, slotOf } from '../notices/write';
 import { withdrawOffer } from '../queue/entries';
-import { transact, type Work } from '../work/work';
 
 async function warnNextDriver(ledger: Ledger, overstayed: Reservation): Promise<void> {
   const { attempt, condo, charger } = ledger;

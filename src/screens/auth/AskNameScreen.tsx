@@ -7,9 +7,9 @@ import { useForm } from '@/hooks/useForm';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useNewProfile } from '@/hooks/useSignUp';
 import { useWords } from '@/i18n/Words';
-import { NameInput } from '@/screens/shared/AccountInputs';
-import { FormScreen } from '@/screens/shared/FormScreen';
-import { Launch } from '@/screens/shared/Launch';
+import { NameInput } from '@/screens/common/AccountInputs';
+import { FormScreen } from '@/screens/common/FormScreen';
+import { Launch } from '@/screens/common/Launch';
 
 const schema = v.pick(requests.ensureProfile, ['name']);
 

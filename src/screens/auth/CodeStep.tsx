@@ -11,7 +11,7 @@ import { Column } from '@/components/Layout';
 import type { Action } from '@/hooks/useAction';
 import type { CodeSending } from '@/hooks/useEmailCode';
 import { useWords } from '@/i18n/Words';
-import { FormScreen } from '@/screens/shared/FormScreen';
+import { FormScreen } from '@/screens/common/FormScreen';
 import { useClock } from '@/stores/clock';
 import { showToast } from '@/stores/toast';
 

@@ -9,8 +9,8 @@ import { useCodeSending, useCodeSignIn } from '@/hooks/useEmailCode';
 import { useForm } from '@/hooks/useForm';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
-import { EmailInput, NewPasswordInput } from '@/screens/shared/AccountInputs';
-import { FormScreen } from '@/screens/shared/FormScreen';
+import { EmailInput, NewPasswordInput } from '@/screens/common/AccountInputs';
+import { FormScreen } from '@/screens/common/FormScreen';
 import { showToast } from '@/stores/toast';
 
 import { CodeStep } from './CodeStep';

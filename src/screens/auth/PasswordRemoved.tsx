@@ -4,7 +4,7 @@ import { EmptyView } from '@/components/EmptyView';
 import { FailureNote } from '@/components/FailureNote';
 import { useTokenSignIn } from '@/hooks/useEmailCode';
 import { useWords } from '@/i18n/Words';
-import { Screen } from '@/screens/shared/Screen';
+import { Screen } from '@/screens/common/Screen';
 
 /** A step of its own, because someone who missed a toast would be puzzled at their next sign-in. */
 export function PasswordRemoved({ token }: { token: string }) {

@@ -7,8 +7,8 @@ import { useForm } from '@/hooks/useForm';
 import { credentials, useSignIn } from '@/hooks/useSignIn';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
-import { EmailInput } from '@/screens/shared/AccountInputs';
-import { FormScreen } from '@/screens/shared/FormScreen';
+import { EmailInput } from '@/screens/common/AccountInputs';
+import { FormScreen } from '@/screens/common/FormScreen';
 
 import { OtherWays } from './OtherWays';
 

@@ -5,8 +5,8 @@ import { useForm } from '@/hooks/useForm';
 import { newAccount, useSignUp } from '@/hooks/useSignUp';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
-import { EmailInput, NameInput, NewPasswordInput } from '@/screens/shared/AccountInputs';
-import { FormScreen } from '@/screens/shared/FormScreen';
+import { EmailInput, NameInput, NewPasswordInput } from '@/screens/common/AccountInputs';
+import { FormScreen } from '@/screens/common/FormScreen';
 
 import { OtherWays } from './OtherWays';
 

@@ -12,8 +12,8 @@ import { useForm } from '@/hooks/useForm';
 import { useAwaitedMembership } from '@/hooks/useMembership';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
-import { FormScreen } from '@/screens/shared/FormScreen';
-import { openMembership } from '@/screens/shared/openMembership';
+import { FormScreen } from '@/screens/common/FormScreen';
+import { openMembership } from '@/screens/common/openMembership';
 
 function JoinForm({ navigation, route }: ScreenProps<'Join'>) {
   const { t } = useWords();

@@ -8,7 +8,7 @@ import { Emblem } from '@/components/Emblem';
 import { Icon } from '@/components/Icon';
 import { Item } from '@/components/Item';
 import { useWords } from '@/i18n/Words';
-import { openMembership } from '@/screens/shared/openMembership';
+import { openMembership } from '@/screens/common/openMembership';
 import { useSession } from '@/stores/session';
 
 import { useAskAgain } from './useAskAgain';

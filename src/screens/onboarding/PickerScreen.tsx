@@ -9,8 +9,8 @@ import { ItemPanel } from '@/components/Panel';
 import { useMemberships } from '@/hooks/useAccount';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
-import { InboxButton } from '@/screens/shared/InboxButton';
-import { Screen } from '@/screens/shared/Screen';
+import { InboxButton } from '@/screens/common/InboxButton';
+import { Screen } from '@/screens/common/Screen';
 import { useNow } from '@/stores/clock';
 
 import { AccountCard } from './AccountCard';

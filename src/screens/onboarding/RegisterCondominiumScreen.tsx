@@ -8,9 +8,9 @@ import { useAwaitedMembership } from '@/hooks/useMembership';
 import { useRequestIds } from '@/hooks/useRequestIds';
 import { usePhoneZone } from '@/i18n/locale';
 import { useWords } from '@/i18n/Words';
-import { FormScreen } from '@/screens/shared/FormScreen';
-import { openMembership } from '@/screens/shared/openMembership';
-import { useDiscardGuard } from '@/screens/shared/useDiscardGuard';
+import { FormScreen } from '@/screens/common/FormScreen';
+import { openMembership } from '@/screens/common/openMembership';
+import { useDiscardGuard } from '@/screens/common/useDiscardGuard';
 import { showToast } from '@/stores/toast';
 
 import { CondominiumFields, type CondominiumDetails } from './CondominiumFields';

@@ -10,8 +10,8 @@ import { NotLoaded } from '@/components/Loaded';
 import { useMembership } from '@/hooks/useMembership';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
-import { openMembership } from '@/screens/shared/openMembership';
-import { Screen } from '@/screens/shared/Screen';
+import { openMembership } from '@/screens/common/openMembership';
+import { Screen } from '@/screens/common/Screen';
 import { showToast } from '@/stores/toast';
 import { useSteadyCallback } from '@/utils/useSteadyCallback';
 

@@ -1,7 +1,7 @@
 import type { Membership } from '@domain/model/people';
 
 import { useWords } from '@/i18n/Words';
-import { ConfirmCall } from '@/screens/shared/ConfirmCall';
+import { ConfirmCall } from '@/screens/common/ConfirmCall';
 
 export function WithdrawSheet({ request, onClose }: { request: Membership; onClose(): void }) {
   const { t } = useWords();

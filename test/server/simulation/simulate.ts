@@ -9,7 +9,7 @@ import { assertFreedTimeOffered, assertLimitsHeld, assertSettled } from './oracl
 import { Condo } from '../../../dev/sandbox/Condo';
 import { dice } from '../../../dev/sandbox/habits';
 import { Sandbox } from '../../../dev/sandbox/Sandbox';
-import { sweep } from '../../../functions/src/work/sweep';
+import { sweep } from '../../../functions/src/engine/sweep';
 import { Crash, dyingAfter } from '../support/faults';
 import { assertConsistent, dump } from '../support/invariants';
 

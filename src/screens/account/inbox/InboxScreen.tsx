@@ -8,8 +8,8 @@ import { useUnreadCount } from '@/hooks/useUnreadCount';
 import { useWords } from '@/i18n/Words';
 import { useOpenNotice } from '@/navigation/useOpenNotice';
 import { PermissionBanner } from '@/screens/account/PermissionBanner';
-import { DatedList } from '@/screens/shared/DatedList';
-import { LIST_PADDING, Screen } from '@/screens/shared/Screen';
+import { DatedList } from '@/screens/common/DatedList';
+import { LIST_PADDING, Screen } from '@/screens/common/Screen';
 
 import { NoticeRow } from './NoticeRow';
 

@@ -1,5 +1,5 @@
 import { useWords } from '@/i18n/Words';
-import { Screen } from '@/screens/shared/Screen';
+import { Screen } from '@/screens/common/Screen';
 
 import { Profile } from './Profile';
 

@@ -13,7 +13,7 @@ import { Loaded } from '@/components/Loaded';
 import { ItemPanel } from '@/components/Panel';
 import { useMemberships } from '@/hooks/useAccount';
 import { useWords } from '@/i18n/Words';
-import { openMembership } from '@/screens/shared/openMembership';
+import { openMembership } from '@/screens/common/openMembership';
 import { useNow } from '@/stores/clock';
 import { useSession } from '@/stores/session';
 

@@ -9,8 +9,8 @@ import { Input } from '@/components/Input';
 import { closing, useForm } from '@/hooks/useForm';
 import { useUpdateProfile } from '@/hooks/useProfileChanges';
 import { useWords } from '@/i18n/Words';
-import { NameInput } from '@/screens/shared/AccountInputs';
-import { FormSheet } from '@/screens/shared/FormSheet';
+import { NameInput } from '@/screens/common/AccountInputs';
+import { FormSheet } from '@/screens/common/FormSheet';
 
 const schema = v.object({ name, plate });
 

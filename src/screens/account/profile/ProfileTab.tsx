@@ -1,5 +1,5 @@
 import { useWords } from '@/i18n/Words';
-import { TabScreen } from '@/screens/shared/TabScreen';
+import { TabScreen } from '@/screens/common/TabScreen';
 
 import { Profile } from './Profile';
 

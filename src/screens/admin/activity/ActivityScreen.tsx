@@ -1,8 +1,8 @@
 import { EmptyView } from '@/components/EmptyView';
 import { useActivity } from '@/hooks/useOversight';
 import { useWords } from '@/i18n/Words';
-import { DatedList } from '@/screens/shared/DatedList';
-import { LIST_PADDING, Screen } from '@/screens/shared/Screen';
+import { DatedList } from '@/screens/common/DatedList';
+import { LIST_PADDING, Screen } from '@/screens/common/Screen';
 
 import { ActivityItem } from './ActivityItem';
 

@@ -8,7 +8,7 @@ import { PillChoice } from '@/components/PillChoice';
 import { Stepper } from '@/components/Stepper';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
-import { FormSheet } from '@/screens/shared/FormSheet';
+import { FormSheet } from '@/screens/common/FormSheet';
 
 import { LabelField, PlugFields, StationChoice, StationFields } from './fields';
 import { NEW_STATION, useNewChargers } from './useNewChargers';

@@ -13,7 +13,7 @@ import { Tag } from '@/components/Tag';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
-import { CHARGER_TONES } from '@/screens/shared/statusTones';
+import { CHARGER_TONES } from '@/screens/common/statusTones';
 import { space } from '@/theme';
 
 import { ChargerCode } from './ChargerCode';

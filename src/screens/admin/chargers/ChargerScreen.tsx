@@ -13,8 +13,8 @@ import { RoundButton } from '@/components/RoundButton';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
-import { ConfirmCall } from '@/screens/shared/ConfirmCall';
-import { Screen } from '@/screens/shared/Screen';
+import { ConfirmCall } from '@/screens/common/ConfirmCall';
+import { Screen } from '@/screens/common/Screen';
 
 import { ChargerCode } from './ChargerCode';
 import { Closures } from './Closures';

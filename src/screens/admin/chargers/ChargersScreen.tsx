@@ -9,7 +9,7 @@ import { NotLoaded } from '@/components/Loaded';
 import { PanelSlice } from '@/components/Panel';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
-import { TabScreen, useTabPadding } from '@/screens/shared/TabScreen';
+import { TabScreen, useTabPadding } from '@/screens/common/TabScreen';
 
 import { AddChargersSheet } from './AddChargersSheet';
 import { ChargerRow } from './ChargerRow';

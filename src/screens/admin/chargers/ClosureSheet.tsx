@@ -21,9 +21,9 @@ import { usePerson } from '@/hooks/usePerson';
 import { useRequestIds } from '@/hooks/useRequestIds';
 import { useWords } from '@/i18n/Words';
 import { PersonEmblem } from '@/screens/admin/PersonEmblem';
-import { FormSheet } from '@/screens/shared/FormSheet';
-import { MomentInput } from '@/screens/shared/MomentInput';
-import { ZoneNote } from '@/screens/shared/StandingNotes';
+import { FormSheet } from '@/screens/common/FormSheet';
+import { MomentInput } from '@/screens/common/MomentInput';
+import { ZoneNote } from '@/screens/common/StandingNotes';
 import { useNow } from '@/stores/clock';
 
 const schema = v.pick(requests.closeCharger, ['start', 'end', 'reason']);

@@ -7,7 +7,7 @@ import { useCallable } from '@/hooks/useAction';
 import { useBuilding } from '@/hooks/useBuilding';
 import { closing, useForm } from '@/hooks/useForm';
 import { useWords } from '@/i18n/Words';
-import { FormSheet } from '@/screens/shared/FormSheet';
+import { FormSheet } from '@/screens/common/FormSheet';
 
 import { LabelField, PlugFields, StationChoice, stationOptions } from './fields';
 

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useAtStake } from '@/hooks/useGarage';
 import { useWords } from '@/i18n/Words';
-import { ConfirmCall } from '@/screens/shared/ConfirmCall';
+import { ConfirmCall } from '@/screens/common/ConfirmCall';
 
 const CALLABLES = { charger: 'saveCharger', station: 'saveStation' } as const;
 

@@ -9,7 +9,7 @@ import { useBuilding } from '@/hooks/useBuilding';
 import { closing, useForm } from '@/hooks/useForm';
 import { useRequestIds } from '@/hooks/useRequestIds';
 import { useWords } from '@/i18n/Words';
-import { FormSheet } from '@/screens/shared/FormSheet';
+import { FormSheet } from '@/screens/common/FormSheet';
 
 import { StationFields } from './fields';
 import { StationServiceButton } from './ServiceButton';

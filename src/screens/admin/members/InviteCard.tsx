@@ -9,7 +9,7 @@ import { Txt } from '@/components/Txt';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useCodeSharing, useInviteCode } from '@/hooks/useInviteCode';
 import { useWords } from '@/i18n/Words';
-import { ConfirmCall } from '@/screens/shared/ConfirmCall';
+import { ConfirmCall } from '@/screens/common/ConfirmCall';
 import { corner, space, themed } from '@/theme';
 
 function Invitation({ code }: { code: string }) {

@@ -8,7 +8,7 @@ import { Item } from '@/components/Item';
 import { ItemPanel } from '@/components/Panel';
 import { useUserId } from '@/hooks/useServices';
 import { useWords } from '@/i18n/Words';
-import { ConfirmCall } from '@/screens/shared/ConfirmCall';
+import { ConfirmCall } from '@/screens/common/ConfirmCall';
 import { useNow } from '@/stores/clock';
 
 import { UnitSheet } from './UnitSheet';

@@ -12,7 +12,7 @@ import { useMember, useMemberRecord } from '@/hooks/useRoster';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
 import { ReservationItem } from '@/screens/admin/schedule/ReservationItem';
-import { LIST_PADDING, Screen } from '@/screens/shared/Screen';
+import { LIST_PADDING, Screen } from '@/screens/common/Screen';
 import { space } from '@/theme';
 
 import { MemberActions } from './MemberActions';

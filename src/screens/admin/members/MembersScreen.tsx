@@ -12,7 +12,7 @@ import { PanelSlice } from '@/components/Panel';
 import { Txt } from '@/components/Txt';
 import { useBlocks } from '@/hooks/useRoster';
 import { useWords } from '@/i18n/Words';
-import { TabScreen, useTabPadding } from '@/screens/shared/TabScreen';
+import { TabScreen, useTabPadding } from '@/screens/common/TabScreen';
 import { size, space } from '@/theme';
 
 import { ApprovalBar } from './ApprovalBar';

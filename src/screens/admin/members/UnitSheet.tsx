@@ -7,7 +7,7 @@ import { Input } from '@/components/Input';
 import { useCallable } from '@/hooks/useAction';
 import { closing, useForm } from '@/hooks/useForm';
 import { useWords } from '@/i18n/Words';
-import { FormSheet } from '@/screens/shared/FormSheet';
+import { FormSheet } from '@/screens/common/FormSheet';
 
 const schema = v.pick(requests.setUnit, ['unit']);
 

@@ -5,7 +5,7 @@ import type { Membership } from '@domain/model/people';
 import type { ButtonProps } from '@/components/Button';
 import { useAnnounce, useCallable } from '@/hooks/useAction';
 import { useWords } from '@/i18n/Words';
-import { ConfirmCall } from '@/screens/shared/ConfirmCall';
+import { ConfirmCall } from '@/screens/common/ConfirmCall';
 
 /** Approving takes one tap, and rejecting asks first. Render `question`. */
 export function useDecision({ condoId, userId, name }: Membership) {

@@ -18,7 +18,7 @@ import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useDriver } from '@/hooks/usePerson';
 import { useWords } from '@/i18n/Words';
-import { CHARGER_TONES } from '@/screens/shared/statusTones';
+import { CHARGER_TONES } from '@/screens/common/statusTones';
 import { space } from '@/theme';
 
 /** Who is on the charger or comes next, in a line. */

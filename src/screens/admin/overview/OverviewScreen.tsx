@@ -13,7 +13,7 @@ import { useOccupancy } from '@/hooks/useOccupancy';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useSetUp } from '@/hooks/useSetUp';
 import { useWords } from '@/i18n/Words';
-import { TabScreen, useTabPadding } from '@/screens/shared/TabScreen';
+import { TabScreen, useTabPadding } from '@/screens/common/TabScreen';
 import { space, usePalette } from '@/theme';
 
 import { DemandPanel } from './DemandPanel';

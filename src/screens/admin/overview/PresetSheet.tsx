@@ -5,7 +5,7 @@ import { RULE_PRESETS, type RulePreset } from '@domain/rules/presets';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
 import { PresetChoice } from '@/screens/admin/rules/PresetChoice';
-import { ConfirmCall } from '@/screens/shared/ConfirmCall';
+import { ConfirmCall } from '@/screens/common/ConfirmCall';
 
 export function PresetSheet({ onClose }: { onClose(): void }) {
   const { t } = useWords();

@@ -9,7 +9,7 @@ import { Txt } from '@/components/Txt';
 import { combine } from '@/hooks/useLive';
 import { useReportedProblems } from '@/hooks/useOversight';
 import { useWords } from '@/i18n/Words';
-import { LIST_PADDING, Screen } from '@/screens/shared/Screen';
+import { LIST_PADDING, Screen } from '@/screens/common/Screen';
 import { space } from '@/theme';
 
 import { ProblemCard } from './ProblemCard';

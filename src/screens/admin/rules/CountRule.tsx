@@ -6,7 +6,7 @@ import { RULE_BOUNDS } from '@domain/rules/bounds';
 import { Stepper } from '@/components/Stepper';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
-import { useRuleWording } from '@/screens/shared/useRuleWording';
+import { useRuleWording } from '@/screens/common/useRuleWording';
 import { corner, size, textStyles, themed } from '@/theme';
 
 import { RuleRow } from './RuleRow';

@@ -4,7 +4,7 @@ import { Stepper } from '@/components/Stepper';
 import { Switcher } from '@/components/Switcher';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
-import { useRuleWording } from '@/screens/shared/useRuleWording';
+import { useRuleWording } from '@/screens/common/useRuleWording';
 
 import { RuleRow } from './RuleRow';
 import type { RulesDraft } from './useRulesDraft';

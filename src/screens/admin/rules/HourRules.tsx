@@ -7,7 +7,7 @@ import { Stepper } from '@/components/Stepper';
 import { TimePicker } from '@/components/TimePicker';
 import { ToggleItem } from '@/components/ToggleItem';
 import { useWords } from '@/i18n/Words';
-import { useRuleWording } from '@/screens/shared/useRuleWording';
+import { useRuleWording } from '@/screens/common/useRuleWording';
 
 import { DurationRule } from './DurationRule';
 import { RuleRow } from './RuleRow';

@@ -14,10 +14,10 @@ import { useCallable } from '@/hooks/useAction';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
-import { Screen } from '@/screens/shared/Screen';
-import { ZoneNote } from '@/screens/shared/StandingNotes';
-import { useDiscardGuard } from '@/screens/shared/useDiscardGuard';
-import { COUNT_GROUPS, useRuleWording } from '@/screens/shared/useRuleWording';
+import { Screen } from '@/screens/common/Screen';
+import { ZoneNote } from '@/screens/common/StandingNotes';
+import { useDiscardGuard } from '@/screens/common/useDiscardGuard';
+import { COUNT_GROUPS, useRuleWording } from '@/screens/common/useRuleWording';
 import { showToast } from '@/stores/toast';
 
 import { CountRule } from './CountRule';

@@ -7,7 +7,7 @@ import { RULE_BOUNDS } from '@domain/rules/bounds';
 import { changedRules } from '@domain/rules/changes';
 
 import { useBuilding } from '@/hooks/useBuilding';
-import type { NumberRule } from '@/screens/shared/useRuleWording';
+import type { NumberRule } from '@/screens/common/useRuleWording';
 
 const NUMBER_RULES = Object.keys(RULE_BOUNDS) as NumberRule[];
 

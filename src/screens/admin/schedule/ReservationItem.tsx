@@ -10,7 +10,7 @@ import { useBuilding } from '@/hooks/useBuilding';
 import { usePerson } from '@/hooks/usePerson';
 import { useWords } from '@/i18n/Words';
 import { PersonEmblem } from '@/screens/admin/PersonEmblem';
-import { useIsRoomy } from '@/screens/shared/useIsRoomy';
+import { useIsRoomy } from '@/screens/common/useIsRoomy';
 import { useNow } from '@/stores/clock';
 
 import { ReservationSheet } from './ReservationSheet';

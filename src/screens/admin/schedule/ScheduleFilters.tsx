@@ -14,7 +14,7 @@ import { Switcher } from '@/components/Switcher';
 import { useBuilding } from '@/hooks/useBuilding';
 import type { ScheduleFilter } from '@/hooks/useSchedule';
 import { useWords } from '@/i18n/Words';
-import { ZoneNote } from '@/screens/shared/StandingNotes';
+import { ZoneNote } from '@/screens/common/StandingNotes';
 
 import { ChargerFilterSheet } from './ChargerFilterSheet';
 

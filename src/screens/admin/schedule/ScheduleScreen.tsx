@@ -6,8 +6,8 @@ import { EmptyView } from '@/components/EmptyView';
 import { useSchedule, type ScheduleFilter } from '@/hooks/useSchedule';
 import { useWords } from '@/i18n/Words';
 import type { AdminTabParams } from '@/navigation/routes';
-import { DatedList } from '@/screens/shared/DatedList';
-import { TabScreen, useTabPadding } from '@/screens/shared/TabScreen';
+import { DatedList } from '@/screens/common/DatedList';
+import { TabScreen, useTabPadding } from '@/screens/common/TabScreen';
 
 import { ReservationItem } from './ReservationItem';
 import { ScheduleFilters } from './ScheduleFilters';

@@ -4,7 +4,7 @@ import { isOverstaying } from '@domain/booking/lifecycle';
 import type { Reservation } from '@domain/model/reservations';
 import type { Instant } from '@domain/time/units';
 
-import { RESERVATION_TONES } from '@/screens/shared/statusTones';
+import { RESERVATION_TONES } from '@/screens/common/statusTones';
 import type { Tone } from '@/theme';
 
 /** The status, made more exact where an administrator would treat it differently. */

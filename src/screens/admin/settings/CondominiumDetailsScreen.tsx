@@ -11,9 +11,9 @@ import { useForm } from '@/hooks/useForm';
 import { useHasReservations } from '@/hooks/useSetUp';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
+import { Screen } from '@/screens/common/Screen';
+import { useDiscardGuard } from '@/screens/common/useDiscardGuard';
 import { CondominiumFields } from '@/screens/onboarding/CondominiumFields';
-import { Screen } from '@/screens/shared/Screen';
-import { useDiscardGuard } from '@/screens/shared/useDiscardGuard';
 import { showToast } from '@/stores/toast';
 
 const schema = v.omit(requests.updateCondominium, ['condoId']);

@@ -7,7 +7,7 @@ import { useBuilding } from '@/hooks/useBuilding';
 import { useIsOnlyMember } from '@/hooks/useSetUp';
 import { useWords } from '@/i18n/Words';
 import { LeaveSheet } from '@/screens/account/profile/LeaveSheet';
-import { ConfirmCall } from '@/screens/shared/ConfirmCall';
+import { ConfirmCall } from '@/screens/common/ConfirmCall';
 
 /** The last member cannot leave, and closes the condominium instead. */
 export function Departure() {

@@ -8,7 +8,7 @@ import { Labelled } from '@/components/Labelled';
 import { ItemPanel } from '@/components/Panel';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
-import { TabScreen } from '@/screens/shared/TabScreen';
+import { TabScreen } from '@/screens/common/TabScreen';
 
 import { Departure } from './Departure';
 

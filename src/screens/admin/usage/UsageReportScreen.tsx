@@ -16,7 +16,7 @@ import { Txt } from '@/components/Txt';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
-import { LIST_PADDING, Screen } from '@/screens/shared/Screen';
+import { LIST_PADDING, Screen } from '@/screens/common/Screen';
 import { space } from '@/theme';
 
 import { MonthStepper } from './MonthStepper';

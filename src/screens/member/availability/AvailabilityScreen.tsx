@@ -12,8 +12,8 @@ import { useBuilding, useSetting } from '@/hooks/useBuilding';
 import { useOccupancy } from '@/hooks/useOccupancy';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useWords } from '@/i18n/Words';
+import { TabScreen, useTabPadding } from '@/screens/common/TabScreen';
 import { NowCard } from '@/screens/member/reservations/NowCard';
-import { TabScreen, useTabPadding } from '@/screens/shared/TabScreen';
 import { space, usePalette } from '@/theme';
 
 import { ChargerCard } from './ChargerCard';

@@ -17,7 +17,7 @@ import { Strip } from '@/components/Strip';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
-import { CHARGER_TONES } from '@/screens/shared/statusTones';
+import { CHARGER_TONES } from '@/screens/common/statusTones';
 import { useOffline } from '@/stores/connection';
 import { openReserve } from '@/stores/reserveSheet';
 import { space } from '@/theme';

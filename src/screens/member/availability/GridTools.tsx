@@ -7,8 +7,8 @@ import { RoundButton } from '@/components/RoundButton';
 import { Shortcut } from '@/components/Shortcut';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useWords } from '@/i18n/Words';
+import { BlockNote, ZoneNote } from '@/screens/common/StandingNotes';
 import { TurnsElsewhere } from '@/screens/member/reservations/TurnsElsewhere';
-import { BlockNote, ZoneNote } from '@/screens/shared/StandingNotes';
 import { useOffline } from '@/stores/connection';
 import { space } from '@/theme';
 

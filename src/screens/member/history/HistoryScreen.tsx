@@ -8,10 +8,10 @@ import { Switcher } from '@/components/Switcher';
 import { useBookAgain } from '@/hooks/useBookAgain';
 import { useHistory, usePractices } from '@/hooks/useHistory';
 import { useWords } from '@/i18n/Words';
+import { DatedList } from '@/screens/common/DatedList';
+import { StrikeNote } from '@/screens/common/StrikeNote';
+import { TabScreen, useTabPadding } from '@/screens/common/TabScreen';
 import { EnergySheet } from '@/screens/member/reservations/EnergySheet';
-import { DatedList } from '@/screens/shared/DatedList';
-import { StrikeNote } from '@/screens/shared/StrikeNote';
-import { TabScreen, useTabPadding } from '@/screens/shared/TabScreen';
 
 import { FILTERS, STATUSES, type Filter } from './filters';
 import { NoHistory } from './NoHistory';

@@ -8,7 +8,7 @@ import { EmptyView } from '@/components/EmptyView';
 import { FailureNote } from '@/components/FailureNote';
 import type { Action } from '@/hooks/useAction';
 import { useWords } from '@/i18n/Words';
-import { Screen } from '@/screens/shared/Screen';
+import { Screen } from '@/screens/common/Screen';
 import { useNow } from '@/stores/clock';
 
 import { AskedFor } from './AskedFor';

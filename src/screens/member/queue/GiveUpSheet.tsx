@@ -1,5 +1,5 @@
 import { useWords } from '@/i18n/Words';
-import { ConfirmCall } from '@/screens/shared/ConfirmCall';
+import { ConfirmCall } from '@/screens/common/ConfirmCall';
 
 interface GiveUpSheetProps {
   way: 'leaveQueue' | 'declineOffer';

@@ -12,7 +12,7 @@ import { Ring } from '@/components/Ring';
 import { Txt } from '@/components/Txt';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
-import { SlotStrip } from '@/screens/shared/SlotStrip';
+import { SlotStrip } from '@/screens/common/SlotStrip';
 import { useNow } from '@/stores/clock';
 
 function TimeToAnswer({ start, end }: Interval) {

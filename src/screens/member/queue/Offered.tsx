@@ -10,9 +10,9 @@ import { Loaded } from '@/components/Loaded';
 import { useAnnounce, type Action } from '@/hooks/useAction';
 import { useOffer } from '@/hooks/useOffer';
 import { useWords } from '@/i18n/Words';
-import type { Freshness } from '@/screens/shared/OfflineBanner';
-import { Screen } from '@/screens/shared/Screen';
-import { ZoneNote } from '@/screens/shared/StandingNotes';
+import type { Freshness } from '@/screens/common/OfflineBanner';
+import { Screen } from '@/screens/common/Screen';
+import { ZoneNote } from '@/screens/common/StandingNotes';
 import { useNow } from '@/stores/clock';
 
 import { AskedFor } from './AskedFor';

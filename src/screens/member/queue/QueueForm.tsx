@@ -13,12 +13,12 @@ import type { Action } from '@/hooks/useAction';
 import { useBuilding, useStanding } from '@/hooks/useBuilding';
 import { useProposals } from '@/hooks/useProposals';
 import { useWords } from '@/i18n/Words';
+import { MomentInput } from '@/screens/common/MomentInput';
+import { Screen } from '@/screens/common/Screen';
+import { ZoneNote } from '@/screens/common/StandingNotes';
 import { NeedInputs } from '@/screens/member/smart/NeedInputs';
 import { ProposalCard } from '@/screens/member/smart/ProposalCard';
 import { useProposalBooking } from '@/screens/member/smart/useProposalBooking';
-import { MomentInput } from '@/screens/shared/MomentInput';
-import { Screen } from '@/screens/shared/Screen';
-import { ZoneNote } from '@/screens/shared/StandingNotes';
 
 import { HowItWorks } from './HowItWorks';
 import { LimitNote } from './LimitNote';

@@ -7,8 +7,8 @@ import { useAcceptOffer } from '@/hooks/useOffer';
 import { useJoinQueue, useQueueEntry } from '@/hooks/useQueue';
 import { useWords } from '@/i18n/Words';
 import type { ScreenProps } from '@/navigation/routes';
+import { Screen } from '@/screens/common/Screen';
 import { useHandOver } from '@/screens/member/smart/useHandOver';
-import { Screen } from '@/screens/shared/Screen';
 import { useNow } from '@/stores/clock';
 
 import { Ended } from './Ended';

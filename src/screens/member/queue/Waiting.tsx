@@ -8,9 +8,9 @@ import { Panel } from '@/components/Panel';
 import { Ring } from '@/components/Ring';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
-import type { Freshness } from '@/screens/shared/OfflineBanner';
-import { Screen } from '@/screens/shared/Screen';
-import { BlockNote, ZoneNote } from '@/screens/shared/StandingNotes';
+import type { Freshness } from '@/screens/common/OfflineBanner';
+import { Screen } from '@/screens/common/Screen';
+import { BlockNote, ZoneNote } from '@/screens/common/StandingNotes';
 
 import { AskedFor } from './AskedFor';
 import { GiveUpSheet } from './GiveUpSheet';

@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from '@/components/Button';
 import { Row } from '@/components/Layout';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
-import { ConfirmCall } from '@/screens/shared/ConfirmCall';
+import { ConfirmCall } from '@/screens/common/ConfirmCall';
 import { openEdit } from '@/stores/reserveSheet';
 import { SchemeContext, themed, useScheme } from '@/theme';
 

@@ -3,8 +3,8 @@ import { FailureNote } from '@/components/FailureNote';
 import { Row } from '@/components/Layout';
 import type { Failure } from '@/hooks/useAction';
 import { useWords } from '@/i18n/Words';
+import { DurationInput } from '@/screens/common/SlotInputs';
 import { DurationPresets } from '@/screens/member/reserve/DurationPresets';
-import { DurationInput } from '@/screens/shared/SlotInputs';
 import { useOffline } from '@/stores/connection';
 
 interface DurationChoiceProps {

@@ -15,7 +15,7 @@ import { useCallable } from '@/hooks/useAction';
 import { useBuilding } from '@/hooks/useBuilding';
 import { closing, useForm } from '@/hooks/useForm';
 import { useWords } from '@/i18n/Words';
-import { FormSheet } from '@/screens/shared/FormSheet';
+import { FormSheet } from '@/screens/common/FormSheet';
 import { useNow } from '@/stores/clock';
 
 const schema = v.pick(requests.checkOut, ['kWh']);

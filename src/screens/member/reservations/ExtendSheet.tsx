@@ -11,7 +11,7 @@ import { Txt } from '@/components/Txt';
 import { useCallable } from '@/hooks/useAction';
 import { useSituations } from '@/hooks/useTurn';
 import { useWords } from '@/i18n/Words';
-import { SlotStrip } from '@/screens/shared/SlotStrip';
+import { SlotStrip } from '@/screens/common/SlotStrip';
 import { showToast } from '@/stores/toast';
 
 import { DurationChoice } from './DurationChoice';

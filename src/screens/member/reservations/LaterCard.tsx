@@ -11,8 +11,8 @@ import { ItemPanel } from '@/components/Panel';
 import { Tag } from '@/components/Tag';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
-import { RESERVATION_TONES } from '@/screens/shared/statusTones';
-import { useIsRoomy } from '@/screens/shared/useIsRoomy';
+import { RESERVATION_TONES } from '@/screens/common/statusTones';
+import { useIsRoomy } from '@/screens/common/useIsRoomy';
 import { space } from '@/theme';
 
 import { ChangeButtons } from './ChangeButtons';

@@ -16,7 +16,7 @@ import { Txt } from '@/components/Txt';
 import { useBuilding, useStanding } from '@/hooks/useBuilding';
 import { useSituations } from '@/hooks/useTurn';
 import { useWords } from '@/i18n/Words';
-import { BlockNote } from '@/screens/shared/StandingNotes';
+import { BlockNote } from '@/screens/common/StandingNotes';
 
 import type { Placed } from './placed';
 

@@ -14,9 +14,9 @@ import { Txt } from '@/components/Txt';
 import { useBuilding, useStanding } from '@/hooks/useBuilding';
 import { useMyReservations } from '@/hooks/useReservations';
 import { useWords } from '@/i18n/Words';
-import { BlockNote, ZoneNote } from '@/screens/shared/StandingNotes';
-import { StrikeNote } from '@/screens/shared/StrikeNote';
-import { TabScreen } from '@/screens/shared/TabScreen';
+import { BlockNote, ZoneNote } from '@/screens/common/StandingNotes';
+import { StrikeNote } from '@/screens/common/StrikeNote';
+import { TabScreen } from '@/screens/common/TabScreen';
 import { useNow } from '@/stores/clock';
 import { space } from '@/theme';
 

@@ -11,7 +11,7 @@ import { Txt } from '@/components/Txt';
 import { useCallable } from '@/hooks/useAction';
 import { useForm } from '@/hooks/useForm';
 import { useWords } from '@/i18n/Words';
-import { FormSheet } from '@/screens/shared/FormSheet';
+import { FormSheet } from '@/screens/common/FormSheet';
 import { serverNow } from '@/stores/clock';
 import { showToast } from '@/stores/toast';
 

@@ -13,10 +13,10 @@ import type { Live } from '@/hooks/useLive';
 import { useReservation } from '@/hooks/useReservations';
 import { useWords } from '@/i18n/Words';
 import type { RouteParams, ScreenProps } from '@/navigation/routes';
-import { Screen } from '@/screens/shared/Screen';
-import { SeeMineButton } from '@/screens/shared/SeeMineButton';
-import { BlockNote, ZoneNote } from '@/screens/shared/StandingNotes';
-import { StrikeNote } from '@/screens/shared/StrikeNote';
+import { Screen } from '@/screens/common/Screen';
+import { SeeMineButton } from '@/screens/common/SeeMineButton';
+import { BlockNote, ZoneNote } from '@/screens/common/StandingNotes';
+import { StrikeNote } from '@/screens/common/StrikeNote';
 
 import { DetailFooter } from './DetailFooter';
 import { DetailLinks } from './DetailLinks';

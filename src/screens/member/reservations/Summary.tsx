@@ -9,8 +9,8 @@ import { Panel } from '@/components/Panel';
 import { Tag } from '@/components/Tag';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
-import { SlotStrip } from '@/screens/shared/SlotStrip';
-import { RESERVATION_TONES } from '@/screens/shared/statusTones';
+import { SlotStrip } from '@/screens/common/SlotStrip';
+import { RESERVATION_TONES } from '@/screens/common/statusTones';
 import { useNow } from '@/stores/clock';
 import { space } from '@/theme';
 

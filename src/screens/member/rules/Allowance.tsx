@@ -7,7 +7,7 @@ import { Panel } from '@/components/Panel';
 import { Txt } from '@/components/Txt';
 import { useBuilding, useStanding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
-import { SeeMineButton } from '@/screens/shared/SeeMineButton';
+import { SeeMineButton } from '@/screens/common/SeeMineButton';
 import type { ColourName } from '@/theme';
 
 interface QuotaProps {

@@ -5,9 +5,9 @@ import { Labelled } from '@/components/Labelled';
 import { ItemPanel } from '@/components/Panel';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
-import { Screen } from '@/screens/shared/Screen';
-import { BlockNote, ZoneNote } from '@/screens/shared/StandingNotes';
-import { COUNT_GROUPS, useRuleWording, type NumberRule } from '@/screens/shared/useRuleWording';
+import { Screen } from '@/screens/common/Screen';
+import { BlockNote, ZoneNote } from '@/screens/common/StandingNotes';
+import { COUNT_GROUPS, useRuleWording, type NumberRule } from '@/screens/common/useRuleWording';
 
 import { Allowance } from './Allowance';
 

@@ -19,8 +19,8 @@ import { useBuilding, useStanding } from '@/hooks/useBuilding';
 import { useSpansFrom } from '@/hooks/useOccupancy';
 import { useWalkUp } from '@/hooks/useWalkUp';
 import { useWords } from '@/i18n/Words';
+import { SlotStrip } from '@/screens/common/SlotStrip';
 import { DurationChoice } from '@/screens/member/reservations/DurationChoice';
-import { SlotStrip } from '@/screens/shared/SlotStrip';
 import { useNow } from '@/stores/clock';
 
 interface WalkUpSheetProps {

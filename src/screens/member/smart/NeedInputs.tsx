@@ -7,7 +7,7 @@ import { Row } from '@/components/Layout';
 import { Switcher } from '@/components/Switcher';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
-import { DurationInput } from '@/screens/shared/SlotInputs';
+import { DurationInput } from '@/screens/common/SlotInputs';
 import { corner, space, themed } from '@/theme';
 
 interface NeedInputsProps {

@@ -7,7 +7,7 @@ import { Callout } from '@/components/Callout';
 import { EmptyView } from '@/components/EmptyView';
 import type { Failure } from '@/hooks/useAction';
 import { useWords } from '@/i18n/Words';
-import { SeeMineButton } from '@/screens/shared/SeeMineButton';
+import { SeeMineButton } from '@/screens/common/SeeMineButton';
 
 import type { WishDraft } from './useWishDraft';
 

@@ -9,7 +9,7 @@ import { Row } from '@/components/Layout';
 import { Panel } from '@/components/Panel';
 import { useBuilding } from '@/hooks/useBuilding';
 import { useWords } from '@/i18n/Words';
-import { SlotStrip } from '@/screens/shared/SlotStrip';
+import { SlotStrip } from '@/screens/common/SlotStrip';
 import { space } from '@/theme';
 
 import type { ProposalBooking } from './useProposalBooking';

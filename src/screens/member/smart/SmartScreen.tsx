@@ -6,8 +6,8 @@ import { Loaded } from '@/components/Loaded';
 import { useStanding } from '@/hooks/useBuilding';
 import { useProposals } from '@/hooks/useProposals';
 import { useWords } from '@/i18n/Words';
-import { Screen } from '@/screens/shared/Screen';
-import { ZoneNote } from '@/screens/shared/StandingNotes';
+import { Screen } from '@/screens/common/Screen';
+import { ZoneNote } from '@/screens/common/StandingNotes';
 
 import { NoProposals } from './NoProposals';
 import { ProposalCard } from './ProposalCard';

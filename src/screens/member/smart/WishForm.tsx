@@ -8,7 +8,7 @@ import { Row } from '@/components/Layout';
 import { Shortcut } from '@/components/Shortcut';
 import { Switcher } from '@/components/Switcher';
 import { useWords } from '@/i18n/Words';
-import { MomentInput } from '@/screens/shared/MomentInput';
+import { MomentInput } from '@/screens/common/MomentInput';
 
 import { NeedInputs } from './NeedInputs';
 import type { WishDraft } from './useWishDraft';

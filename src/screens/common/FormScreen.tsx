@@ -5,7 +5,7 @@ import { Button, type ButtonProps } from '@/components/Button';
 import { FailureNote } from '@/components/FailureNote';
 import { Column } from '@/components/Layout';
 import { Txt } from '@/components/Txt';
-import { Screen } from '@/screens/shared/Screen';
+import { Screen } from '@/screens/common/Screen';
 import { space } from '@/theme';
 
 interface FormScreenProps extends ComponentProps<typeof FailureNote> {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
@@ -16,18 +16,17 @@ import { useSession } from '@/stores/session';
 import { size, space } from '@/theme';
 
 import { InboxButton } from './InboxButton';
+import { useIsRoomy } from './useIsRoomy';
 
 function ModeSwitch() {
   const { t } = useWords();
-  const { width, fontScale } = useWindowDimensions();
   const other = useMode() === 'book' ? 'manage' : 'book';
   const button = {
     icon: 'swap-horizontal',
     label: t(`common.mode.${other}`),
     onPress: () => void useSession.setState({ mode: other }),
   } as const;
-  const hasRoom = width / fontScale >= 375;
-  return hasRoom ? (
+  return useIsRoomy() ? (
     <Button {...button} look="secondary" compact style={styles.mode} />
   ) : (
     <RoundButton {...button} />
