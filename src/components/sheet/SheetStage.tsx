@@ -20,14 +20,17 @@ const TRAVEL = 480;
 const Backdrop = memo(function Backdrop(props: { drop: Animated.Value; onPress(): void }) {
   const opacity = props.drop.interpolate({ inputRange: [0, TRAVEL], outputRange: [1, 0] });
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, { opacity }]} aria-hidden>
+    <>
+      {/* Inside a fading view, a blur has nothing behind it to work on. */}
       <BlurView intensity={24} tint="dark" style={StyleSheet.absoluteFill} />
-      <Pressable
-        tabIndex={-1}
-        onPress={useDeliberatePress(props.onPress)}
-        style={useStyles().scrim}
-      />
-    </Animated.View>
+      <Animated.View style={[StyleSheet.absoluteFill, { opacity }]} aria-hidden>
+        <Pressable
+          tabIndex={-1}
+          onPress={useDeliberatePress(props.onPress)}
+          style={useStyles().scrim}
+        />
+      </Animated.View>
+    </>
   );
 });
 
