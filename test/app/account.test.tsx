@@ -1,5 +1,5 @@
 import Bugsnag from '@bugsnag/expo';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 
 import { startBugsnag } from '@/services/bugsnag';
@@ -88,7 +88,7 @@ test('a crash report holds the user’s id and nothing else about the person', a
   Bugsnag.leaveBreadcrumb('ana@example.com');
   for (const userId of ['ana', null]) {
     crashes.setUser(userId);
-    await settle(() => crashes.report(new Error('Broken')));
+    await act(async () => crashes.report(new Error('Broken')));
   }
   expect(mockReports.map(({ user }) => user)).toEqual([{ id: 'ana' }, { id: '[REDACTED]' }]);
   expect(mockReports[0]).toMatchObject({ breadcrumbs: [], request: { clientIp: '[REDACTED]' } });

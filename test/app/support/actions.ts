@@ -3,7 +3,18 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { useConnection } from '@/stores/connection';
 
-export const settle = (step = () => {}) => act(async () => void step());
+/** On a phone, a string outside a `Text` is an error. The test renderer accepts it silently. */
+function findStringsOutsideText(node) {
+  if (typeof node === 'string') return [node];
+  if (!node || node.type === 'Text') return [];
+  const children = Array.isArray(node) ? node : (node.children ?? []);
+  return children.flatMap(findStringsOutsideText);
+}
+
+export async function settle(step = () => {}) {
+  await act(async () => void step());
+  expect(findStringsOutsideText(screen.toJSON())).toEqual([]);
+}
 
 export const press = (name: string | RegExp, role = 'button') =>
   settle(() => fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: {} }));

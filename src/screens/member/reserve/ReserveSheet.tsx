@@ -63,7 +63,6 @@ function ReserveSheet({ request, first }: { request: ReserveRequest; first: Site
       onClose={closeReserve}
       footer={
         <>
-          {' '}
           <SlotSummary draft={draft} graceMin={graceMin} onMove={setStart} />
           <Button
             label={t(editing ? 'reserve.saveEdit' : 'reserve.confirm')}
