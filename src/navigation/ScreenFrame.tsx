@@ -1,19 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { SheetHost } from '@/components/sheet/SheetHost';
-import { Launch } from '@/screens/common/Launch';
 
-/** Waits for a screen's code, and keeps a covered screen out of a browser's tab order. */
+/** Hosts a screen's sheets, and removes an unfocused screen from a browser's tab order. */
 export function ScreenFrame({ children }: PropsWithChildren) {
   const isFocused = useIsFocused();
   const isHidden = !isFocused && Platform.OS === 'web';
   return (
     <View style={[styles.frame, isHidden && styles.hidden]}>
-      <SheetHost isInFront={isFocused}>
-        <Suspense fallback={<Launch />}>{children}</Suspense>
-      </SheetHost>
+      <SheetHost isInFront={isFocused}>{children}</SheetHost>
     </View>
   );
 }

@@ -1,18 +1,18 @@
-import { Suspense, memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useWords } from '@/i18n/Words';
 import { corner, space, themed } from '@/theme';
 
-import { lazyModule } from '../lazy';
+import { createLazyModule } from '../lazyModule';
 import { RoundButton } from '../RoundButton';
 import { Scroller } from '../Scroller';
 import { Txt } from '../Txt';
 import type { DragProps } from './DragToDismiss';
 
-export const sheetGestures = lazyModule(() => import('./DragToDismiss'));
-const DragToDismiss = sheetGestures.component('DragToDismiss');
+export const dragModule = createLazyModule(() => import('./DragToDismiss'));
+const DragToDismiss = dragModule.createComponent('DragToDismiss', () => null);
 
 export interface SheetContent {
   title: string;
@@ -24,14 +24,14 @@ export interface SheetContent {
 const Header = memo(function Header({ title, ...drag }: DragProps & { title: string }) {
   const { t } = useWords();
   const styles = useStyles();
-  const isDrawn = useDeferredValue(true, false);
+  const hasMounted = useDeferredValue(true, false);
   return (
     <View style={styles.header}>
       <View style={styles.grip} />
       <Txt kind="title" role="heading" aria-level={2} style={styles.title}>
         {title}
       </Txt>
-      <Suspense>{isDrawn && <DragToDismiss {...drag} />}</Suspense>
+      {hasMounted && <DragToDismiss {...drag} />}
       <RoundButton icon="close" label={t('common.close')} onPress={() => drag.onRelease(true)} />
     </View>
   );

@@ -3,7 +3,6 @@ import { Component, type PropsWithChildren } from 'react';
 import { Button } from '@/components/Button';
 import { useSpoken } from '@/components/Callout';
 import { EmptyView } from '@/components/EmptyView';
-import { forgetFailedLoads } from '@/components/lazy';
 import { useWords } from '@/i18n/Words';
 import { useSession } from '@/stores/session';
 
@@ -40,7 +39,6 @@ export class CrashBoundary extends Component<PropsWithChildren<{ onCrash(error: 
   }
 
   override componentDidCatch(error: Error) {
-    forgetFailedLoads();
     this.props.onCrash(error);
   }
 

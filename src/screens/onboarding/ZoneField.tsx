@@ -1,4 +1,4 @@
-import { Suspense, useState, type ComponentProps } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 
 import { offsetLabel } from '@domain/time/labels';
@@ -6,17 +6,15 @@ import { zoneCity } from '@domain/time/zoneSearch';
 
 import { Icon } from '@/components/Icon';
 import { SearchInput, useInputStyles } from '@/components/Input';
-import { lazyModule } from '@/components/lazy';
-import { Skeleton } from '@/components/Loaded';
+import { createLazyModule } from '@/components/lazyModule';
 import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
 import { Txt } from '@/components/Txt';
 import { useWords } from '@/i18n/Words';
 import { useNow } from '@/stores/clock';
-import { useOffline } from '@/stores/connection';
 import { space, themed } from '@/theme';
 
-const ZoneList = lazyModule(() => import('./ZoneList')).component('ZoneList');
+const ZoneList = createLazyModule(() => import('./ZoneList')).createComponent('ZoneList');
 
 type ZoneSheetProps = Omit<ComponentProps<typeof ZoneList>, 'search'> & { onClose(): void };
 
@@ -29,9 +27,7 @@ function ZoneSheet({ onClose, ...list }: ZoneSheetProps) {
       <SearchInput label={t('zone.search')} value={search} onChangeText={setSearch} />
       {/* At full height, so that the search box stays put as the matches thin out. */}
       <View style={{ minHeight: height }}>
-        <Suspense fallback={<Skeleton />}>
-          <ZoneList {...list} search={search} />
-        </Suspense>
+        <ZoneList {...list} search={search} />
       </View>
     </Sheet>
   );
@@ -48,8 +44,6 @@ export function ZoneField({ value, error, locked, onChange }: ZoneFieldProps) {
   const { t } = useWords();
   const styles = useStyles();
   const input = useInputStyles();
-  // Offline, a browser could not fetch the list.
-  const isFixed = useOffline() || locked;
   const [isChoosing, setChoosing] = useState(false);
   const shown = `${zoneCity(value)} (${offsetLabel(useNow(), value)})`;
   return (
@@ -57,9 +51,9 @@ export function ZoneField({ value, error, locked, onChange }: ZoneFieldProps) {
       <Txt kind="label">{t('field.timeZone')}</Txt>
       <Touchable
         label={`${t('field.timeZone')}, ${shown}`}
-        disabled={isFixed}
+        disabled={locked}
         onPress={() => setChoosing(true)}
-        style={[input.box, styles.box, isFixed && styles.fixed]}
+        style={[input.box, styles.box, locked && styles.locked]}
       >
         <Icon name="globe-outline" size={18} colour="quiet" />
         <Txt colour="heading" style={styles.value}>
@@ -86,6 +80,6 @@ export function ZoneField({ value, error, locked, onChange }: ZoneFieldProps) {
 
 const useStyles = themed((palette) => ({
   box: { paddingRight: space[3] },
-  fixed: { borderColor: palette.line, backgroundColor: palette.inset },
+  locked: { borderColor: palette.line, backgroundColor: palette.inset },
   value: { flex: 1 },
 }));

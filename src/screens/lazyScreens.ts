@@ -1,4 +1,4 @@
-// Every screen but Availability. They load as one module: what several shared would join the first.
+// Every screen except Availability, as one chunk: Metro loads code shared between chunks at launch.
 export { InboxScreen } from './account/inbox/InboxScreen';
 export { AccountScreen } from './account/profile/AccountScreen';
 export { ProfileTab } from './account/profile/ProfileTab';
