@@ -2,43 +2,63 @@ import { useEffect } from 'react';
 
 import { SECOND } from '@domain/time/units';
 
-import { onForeground } from '@/services/device';
+import { onForeground, onNetworkSwitch } from '@/services/device';
 import { useConnection } from '@/stores/connection';
 
 import { useProfile } from './useAccount';
 import { useServices } from './useServices';
 
-const PATIENCE = 10 * SECOND;
+/** How long the profile listener may have each status before the app counts as offline. */
+const OFFLINE_TIMEOUTS = {
+  // On a connection that carries no data, Firestore reports nothing for a minute.
+  connecting: 10 * SECOND,
+  // `reconnect` also causes this status, until its handshake completes.
+  unreachable: 2 * SECOND,
+};
 
-/** The profile is always listened to, so it tells whether the server can be reached. */
+const INITIAL_RETRY_DELAY = 10 * SECOND;
+const MAX_RETRY_DELAY = 30 * SECOND;
+
+const setReachesServer = (reachesServer: boolean) => useConnection.setState({ reachesServer });
+
+/** Firestore's own backoff reaches 90 s on a phone, which is too long for a check-in. */
+function useReconnectLoop(isEnabled: boolean): void {
+  const { database } = useServices();
+  useEffect(() => {
+    if (!isEnabled) return;
+    let timer: ReturnType<typeof setTimeout>;
+
+    function reconnect(retryDelay = INITIAL_RETRY_DELAY): void {
+      clearTimeout(timer);
+      void database.reconnect();
+      // An attempt cancels the previous one, so a slow handshake needs a longer `retryDelay`.
+      timer = setTimeout(() => reconnect(Math.min(retryDelay * 2, MAX_RETRY_DELAY)), retryDelay);
+    }
+
+    reconnect();
+    const unsubscribe = onForeground(reconnect);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [database, isEnabled]);
+}
+
+/** Derives `reachesServer` from the profile listener, which is open for the whole session. */
 export function useReachability(): void {
   const { database } = useServices();
   const { status } = useProfile();
   const hasNetwork = useConnection((connection) => connection.hasNetwork);
 
   useEffect(() => {
-    if (status !== 'unreachable' && status !== 'connecting') return;
-    // On a signal too weak to carry anything, Firebase says nothing for a minute.
-    const timer = setTimeout(
-      () => useConnection.setState({ reachesServer: false }),
-      status === 'connecting' ? PATIENCE : 0,
-    );
-    return () => {
-      clearTimeout(timer);
-      useConnection.setState({ reachesServer: true });
-    };
+    if (status !== 'unreachable' && status !== 'connecting') return setReachesServer(true);
+    const timer = setTimeout(() => setReachesServer(false), OFFLINE_TIMEOUTS[status]);
+    return () => clearTimeout(timer);
   }, [status]);
+  // After sign-out there is no listener that could reset the flag.
+  useEffect(() => () => setReachesServer(true), []);
 
-  // On a phone, Firestore would wait up to 90 seconds between tries, while a check-in runs out.
-  useEffect(() => {
-    if (status !== 'unreachable' || !hasNetwork) return;
-    const reconnect = () => void database.reconnect();
-    reconnect();
-    const timer = setInterval(reconnect, PATIENCE);
-    const stop = onForeground(reconnect);
-    return () => {
-      clearInterval(timer);
-      stop();
-    };
-  }, [database, status, hasNetwork]);
+  useReconnectLoop(status === 'unreachable' && hasNetwork);
+  // On a phone, Firestore detects a stream left on the previous network only by a 45 s timeout.
+  useEffect(() => onNetworkSwitch(() => void database.reconnect()), [database]);
 }

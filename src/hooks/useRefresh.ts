@@ -3,13 +3,14 @@ import { setServerNow } from '@/stores/clock';
 import { useAction, useAnnounce } from './useAction';
 import { useFeeds, useServices } from './useServices';
 
-/** Listens afresh to everything on screen, and sets the clock again. */
+/** Synchronises the clock, reopens the Firestore stream and restarts the active listeners. */
 export function useRefresh() {
-  const { call } = useServices();
+  const { call, database } = useServices();
   const feeds = useFeeds();
   const announce = useAnnounce();
   const refresh = useAction(async () => {
     setServerNow((await call('serverTime', {})).now);
+    await database.reconnect();
     feeds.restartAll();
   });
   return { refreshing: refresh.pending, onRefresh: () => void refresh.run().then(announce) };

@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { getRandomValues } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { customRandom, urlAlphabet } from 'nanoid';
@@ -37,4 +37,13 @@ export function watchNetwork(listener: (hasNetwork: boolean) => void): Stop {
     onForeground(() => void NetInfo.refresh()),
   ];
   return () => stops.forEach((stop) => stop());
+}
+
+/** Calls `listener` when the phone moves directly to another network, as from Wi-Fi to cellular. */
+export function onNetworkSwitch(listener: () => void): Stop {
+  let previous: NetInfoState | undefined;
+  return NetInfo.addEventListener((current) => {
+    if (previous?.isConnected && current.isConnected && current.type !== previous.type) listener();
+    previous = current;
+  });
 }

@@ -1,5 +1,6 @@
 // What a person does to the app, and what happens around it.
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { useConnection } from '@/stores/connection';
 
@@ -27,3 +28,12 @@ export const passTime = (time: number) => settle(() => jest.advanceTimersByTime(
 
 export const setOnline = (hasNetwork: boolean) =>
   settle(() => useConnection.setState({ hasNetwork }));
+
+/** Emits `state` to every `AppState` listener that is still subscribed. */
+export function setAppState(state: string) {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const subscribed = calls.filter(
+    (_, index) => results[index].value.remove.mock.calls.length === 0,
+  );
+  return settle(() => subscribed.forEach(([, listener]) => listener(state)));
+}
