@@ -15,9 +15,9 @@ import { Callout } from '@/components/Callout';
 import { Divider } from '@/components/Layout';
 import { Sheet } from '@/components/Sheet';
 import { Txt } from '@/components/Txt';
+import { useWalkUp } from '@/hooks/useBooking';
 import { useBuilding, useStanding } from '@/hooks/useBuilding';
 import { useSpansFrom } from '@/hooks/useOccupancy';
-import { useWalkUp } from '@/hooks/useWalkUp';
 import { useWords } from '@/i18n/Words';
 import { SlotStrip } from '@/screens/common/SlotStrip';
 import { DurationChoice } from '@/screens/member/reservations/DurationChoice';
@@ -56,7 +56,7 @@ export function WalkUpSheet({ charger, code, onStarted, onClose }: WalkUpSheetPr
   const { membership } = useBuilding();
   const spans = useSpansFrom(today);
   const situation = { ...useStanding(), charger, spans: spans?.get(charger.id) ?? [] };
-  const walkUp = useWalkUp(charger.id, code, onStarted);
+  const walkUp = useWalkUp(code, onStarted);
   const [chosenMin, setChosenMin] = useState<number>();
 
   const start = walkUpStart(situation.now);
@@ -86,7 +86,7 @@ export function WalkUpSheet({ charger, code, onStarted, onClose }: WalkUpSheetPr
             disabled={breach !== null}
             pending={walkUp.pending}
             needsConnection
-            onPress={() => walkUp.run(start, durationMin)}
+            onPress={() => walkUp.run({ chargerId: charger.id, start, durationMin })}
           />
         )
       }
