@@ -17,6 +17,7 @@ interface ConfirmSheetProps {
   look?: 'danger' | 'primary';
   /** The state of the request that confirming sends, if it sends one. */
   action?: { pending: boolean } & ComponentProps<typeof FailureNote>;
+  isConfirmDisabled?: boolean;
   holdsTyping?: boolean;
   onConfirm(): void;
   onClose(): void;
@@ -38,6 +39,7 @@ export function ConfirmSheet(props: PropsWithChildren<ConfirmSheetProps>) {
             look={props.look ?? 'danger'}
             label={props.confirmLabel}
             pending={action?.pending}
+            disabled={props.isConfirmDisabled}
             needsConnection={action !== undefined}
             onPress={props.onConfirm}
           />

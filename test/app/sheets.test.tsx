@@ -4,6 +4,7 @@ import { Animated, Modal } from 'react-native';
 import { SECOND } from '@domain/time/units';
 
 import { Failed } from '@/services/failure';
+import { showToast } from '@/stores/toast';
 
 import { fill, passTime, press, settle } from './support/actions';
 import { launch } from './support/launch';
@@ -81,4 +82,33 @@ test('a sheet slides on the native thread', async () => {
   const timing = jest.spyOn(Animated, 'timing');
   await editProfile();
   expect(timing.mock.lastCall[1]).toMatchObject({ toValue: 0, useNativeDriver: true });
+});
+
+describe('a toast that is shown while a sheet is open', () => {
+  beforeEach(async () => {
+    await editProfile();
+    await settle(() => showToast('A slot is held for you'));
+  });
+
+  test('renders only inside the modal', () => {
+    expect(within(modals()[0]).getByText('A slot is held for you')).toBeVisible();
+    expect(screen.getAllByText('A slot is held for you')).toHaveLength(1);
+  });
+
+  test('stays visible after the sheet closes', async () => {
+    await press('Close');
+    await passTime(SECOND);
+    expect(modals()).toHaveLength(0);
+    expect(screen.getByText('A slot is held for you')).toBeVisible();
+  });
+});
+
+test('a confirmation can be cancelled while its consequence is still loading', async () => {
+  const destination = { name: 'Charger', params: { chargerId: 'c1' } };
+  const { database } = await launch({ mode: 'manage', destination });
+  database.isSilent = true;
+  await press('Deactivate charger');
+  expect(screen.getByRole('button', { name: 'Deactivate' })).toBeDisabled();
+  await press('Cancel');
+  expect(modals()).toHaveLength(0);
 });

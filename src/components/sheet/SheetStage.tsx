@@ -8,6 +8,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { SchemeContext, size, space, themed } from '@/theme';
 import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
+import { ModalToastHost } from '../ToastHost';
 import { useDeliberatePress } from '../useDeliberatePress';
 import type { DragProps } from './DragToDismiss';
 import { HoldContext } from './hold';
@@ -100,6 +101,7 @@ export function SheetStage({ visible }: { visible: boolean }) {
           </HoldContext>
         </Animated.View>
       </KeyboardAvoidingView>
+      <ModalToastHost />
     </Modal>
   );
 }

@@ -12,6 +12,7 @@ interface Question extends PropsWithChildren {
   confirmLabel: string;
   keepLabel?: string;
   look?: 'danger' | 'primary';
+  isConfirmDisabled?: boolean;
 }
 
 interface ConfirmCallProps<N extends CallableName> extends Question {
@@ -19,15 +20,13 @@ interface ConfirmCallProps<N extends CallableName> extends Question {
   request: RequestOf<N>;
   /** What the toast says once it has worked, unless the screen says so itself. */
   success?: string;
-  /** Holds the answer back while the consequence is being worked out. */
-  isPreparing?: boolean;
   onDone?: () => void;
   onClose(): void;
 }
 
 /** Asks first, then calls the server. A refusal stays in the sheet. */
 export function ConfirmCall<N extends CallableName>(props: ConfirmCallProps<N>) {
-  const { callable, request, success, isPreparing = false, onDone, onClose, ...question } = props;
+  const { callable, request, success, onDone, onClose, ...question } = props;
   const action = useCallable(callable);
   // Live data changes before the reply comes, and must not reword what was agreed to.
   const [agreed, setAgreed] = useState<Question>(question);
@@ -43,7 +42,7 @@ export function ConfirmCall<N extends CallableName>(props: ConfirmCallProps<N>) 
   return (
     <ConfirmSheet
       {...(action.pending ? agreed : question)}
-      action={{ ...action, pending: action.pending || isPreparing }}
+      action={action}
       onConfirm={confirm}
       onClose={onClose}
     />

@@ -46,7 +46,7 @@ export function GarageSummary({ states, onAdd }: { states: ChargerNow[]; onAdd()
           label={t('chargers.posters')}
           spokenLabel={t('chargers.printAll')}
           pending={posters.pending}
-          disabled={working === 0}
+          disabled={posters.isLoading || working === 0}
           onPress={posters.print}
           style={styles.button}
         />

@@ -5,8 +5,14 @@ import { usePosters } from './usePosters';
 
 export function PosterButton({ chargerId }: { chargerId: string }) {
   const { t } = useWords();
-  const { print, pending } = usePosters(chargerId);
+  const { print, pending, isLoading } = usePosters(chargerId);
   return (
-    <Button icon="print-outline" label={t('charger.print')} pending={pending} onPress={print} />
+    <Button
+      icon="print-outline"
+      label={t('charger.print')}
+      pending={pending}
+      disabled={isLoading}
+      onPress={print}
+    />
   );
 }

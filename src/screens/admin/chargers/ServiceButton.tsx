@@ -35,7 +35,7 @@ function Question(props: ServiceButtonProps & { onClose(): void }) {
       callable={CALLABLES[kind]}
       request={{ ...request, active }}
       look={active ? 'primary' : 'danger'}
-      isPreparing={!active && atStake.status === 'connecting'}
+      isConfirmDisabled={!active && atStake.status === 'connecting'}
       title={t(`chargers.${change}.title`, { name })}
       consequence={t(`chargers.${change}.body`, { cancels })}
       confirmLabel={t(`chargers.${change}.confirm`)}

@@ -35,5 +35,9 @@ export function usePosters(chargerId?: string) {
     }));
   }
 
-  return { print, pending: printing.pending || (codes.status === 'connecting' && !isOffline) };
+  return {
+    print,
+    pending: printing.pending,
+    isLoading: codes.status === 'connecting' && !isOffline,
+  };
 }

@@ -69,7 +69,7 @@ export function SetUpChecklist({ done }: { done: Record<SetUpStep, boolean> }) {
             title={t(`setUp.step.${step}`)}
             titleColour={done[step] ? 'quiet' : undefined}
             detail={t(done[step] ? 'common.done' : `setUp.hint.${step}`)}
-            onPress={step === 'posters' && posters.pending ? undefined : take[step]}
+            onPress={step === 'posters' && posters.isLoading ? undefined : take[step]}
           />
         ))}
       </ItemPanel>
