@@ -58,9 +58,9 @@ export function usePhoneReminders(): void {
 
   useEffect(() => {
     if (!reservations || permission === null) return;
-    return withReminders(crashes, ({ remindOf, clearReminders }) =>
+    return withReminders(crashes, ({ syncReminders, clearReminders }) =>
       isOn && permission === 'granted'
-        ? remindOf(reservations, { feeds, crashes, language, clockOffset, channelName })
+        ? syncReminders(reservations, { feeds, crashes, language, clockOffset, channelName })
         : clearReminders(),
     );
   }, [reservations, isOn, permission, feeds, crashes, language, clockOffset, channelName]);

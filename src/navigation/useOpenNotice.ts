@@ -1,8 +1,10 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 
+import type { Reservation } from '@domain/model/reservations';
 import { TOPICS, type Notice } from '@domain/notices/topics';
 
 import { useMemberships } from '@/hooks/useAccount';
+import { useHeldReservations } from '@/hooks/useReservations';
 import { useWords } from '@/i18n/Words';
 import { useSession, type Mode } from '@/stores/session';
 import { showToast } from '@/stores/toast';
@@ -13,11 +15,16 @@ import type { Destination } from './routes';
 
 type Subject = Pick<Notice, 'topic' | 'condoId' | 'refId'>;
 
-function routeTo({ topic, refId }: Subject): [Mode, Destination] {
+function getNoticeRoute(
+  { topic, refId }: Subject,
+  reservations: readonly Reservation[],
+): [Mode, Destination] {
   const { subject } = TOPICS[topic];
-  if (subject === 'reservation' && refId) {
-    return ['book', { name: 'Reservation', params: { reservationId: refId } }];
-  }
+  const acceptedOffer = reservations.find(
+    (each) => subject === 'queue' && each.queueEntryId === refId && !each.provisional,
+  );
+  const reservationId = subject === 'reservation' ? refId : acceptedOffer?.id;
+  if (reservationId) return ['book', { name: 'Reservation', params: { reservationId } }];
   if (subject === 'queue') return ['book', { name: 'Queue' }];
   if (subject === 'requests') return ['manage', { name: 'Home', params: { screen: 'Members' } }];
   if (subject === 'problem') return ['manage', { name: 'Problems' }];
@@ -29,8 +36,11 @@ export function useOpenNotice() {
   const navigation = useNavigation();
   const { t } = useWords();
   const memberships = useMemberships().data;
+  const reservations = useHeldReservations().data ?? [];
 
   return useSteadyCallback((notice: Subject): void => {
+    // A topic from a newer server has no route in this app version.
+    if (!(notice.topic in TOPICS)) return;
     if (TOPICS[notice.topic].subject === 'picker' || !memberships) {
       return navigation.navigate('Picker', undefined, { pop: true });
     }
@@ -38,7 +48,7 @@ export function useOpenNotice() {
     if (membership?.status !== 'approved') {
       return showToast(t('inbox.noLongerMember'), { kind: 'notice' });
     }
-    const [mode, destination] = routeTo(notice);
+    const [mode, destination] = getNoticeRoute(notice, reservations);
     if (mode === 'manage' && membership.role !== 'admin') {
       return showToast(t('inbox.noLongerAdmin'), { kind: 'notice' });
     }

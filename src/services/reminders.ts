@@ -7,6 +7,7 @@ import type { Language } from '@domain/model/people';
 import type { Reservation } from '@domain/model/reservations';
 import { phoneReminders, type PhoneReminder } from '@domain/notices/phoneReminders';
 
+import { onForeground } from './device';
 import type { FeedState } from './feed';
 import type { Feeds } from './feeds';
 import * as building from './queries/building';
@@ -14,7 +15,7 @@ import type { CrashReporter, Stop } from './types';
 
 export type ReminderSubject = Pick<PhoneReminder, 'topic' | 'condoId' | 'refId'>;
 
-interface Ringing {
+interface ReminderOptions {
   feeds: Feeds;
   crashes: CrashReporter | undefined;
   language: Language;
@@ -52,15 +53,18 @@ async function replaceAll(reminders: PhoneReminder[], channelName: string): Prom
 
 const isAwaited = ({ documents, status }: FeedState<unknown>) => !documents && status !== 'denied';
 
-/** Schedules these reservations' reminders and no others, anew if a charger is renamed. */
-export function remindOf(reservations: readonly Reservation[], ringing: Ringing): Stop {
-  const { feeds, crashes, language, clockOffset, channelName } = ringing;
+/** Keeps exactly the reminders of `reservations` scheduled, with the chargers' current labels. */
+export function syncReminders(
+  reservations: readonly Reservation[],
+  options: ReminderOptions,
+): Stop {
+  const { feeds, crashes, language, clockOffset, channelName } = options;
   const condoIds = [...new Set(reservations.map(({ condoId }) => condoId))];
   const condoFeeds = condoIds.map((id) => feeds.of(building.condominium(id)));
   const chargerFeeds = condoIds.map((id) => feeds.of(building.chargers(id)));
   const sources = [...condoFeeds, ...chargerFeeds];
 
-  function update(): void {
+  function scheduleReminders(): void {
     if (sources.some((feed) => isAwaited(feed.getState()))) return;
     const condos = condoFeeds.flatMap((feed) => feed.getState().documents ?? []);
     const chargers = chargerFeeds.flatMap((feed) => feed.getState().documents ?? []);
@@ -69,8 +73,15 @@ export function remindOf(reservations: readonly Reservation[], ringing: Ringing)
     inTurn(() => replaceAll(onPhoneClock, channelName)).catch((error) => crashes?.report(error));
   }
 
-  const stops = sources.map((feed) => feed.subscribe(update));
-  update();
+  // Android fixes an alarm as exact or inexact when it is set, and Settings can change the permission.
+  function rescheduleReminders(): void {
+    scheduled = null;
+    scheduleReminders();
+  }
+
+  const stops = sources.map((feed) => feed.subscribe(scheduleReminders));
+  if (Platform.OS === 'android') stops.push(onForeground(rescheduleReminders));
+  scheduleReminders();
   return () => stops.forEach((stop) => stop());
 }
 

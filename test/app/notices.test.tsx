@@ -5,7 +5,7 @@ import { HOUR } from '@domain/time/units';
 
 import { SIGNED_OUT, useSession } from '@/stores/session';
 
-import { press, settle } from './support/actions';
+import { press, setAppState, settle } from './support/actions';
 import { launch } from './support/launch';
 import {
   GRANTED,
@@ -141,4 +141,33 @@ test('on Android 14, and only there, Profile leads to the setting for exact alar
   if (screen.queryByText('Ring on time')) await press(/^Ring on time/);
   const onAndroid = [['android.settings.REQUEST_SCHEDULE_EXACT_ALARM']];
   expect(sendIntent.mock.calls).toEqual(Platform.OS === 'android' ? onAndroid : []);
+});
+
+test('returning to the foreground sets the alarms again on Android only', async () => {
+  system.permission = GRANTED;
+  await launch({ documents: { reservations: [tonight] } });
+  system.scheduled = [];
+  await setAppState('active');
+  expect(ringTimes()).toEqual(Platform.OS === 'android' ? ['17:30', '17:50'].map(at) : []);
+});
+
+test('a notice with an unknown topic falls back to its stored text', async () => {
+  const notifications = [aNotice('from_newer_server', { title: 'New tariff', body: 'From July' })];
+  const { database } = await launch({
+    documents: { notifications },
+    destination: { name: 'Inbox' },
+  });
+  await press(/^New tariff, .*From July/);
+  expect(database.markRead).toHaveBeenCalledWith(['from_newer_server']);
+});
+
+test('the notice of an accepted offer opens its reservation', async () => {
+  const params = { charger: 'Bay A1', start: tonight.start, end: tonight.end, until: at('10:10') };
+  const documents = {
+    notifications: [aNotice('queue_offer', { refId: 'entry', params })],
+    reservations: [{ ...tonight, source: 'queue', queueEntryId: 'entry' }],
+  };
+  await launch({ documents, destination: { name: 'Inbox' } });
+  await press(/Bay A1, 8 June/);
+  expect(screen.getByRole('heading', { name: 'Reservation' })).toBeOnTheScreen();
 });

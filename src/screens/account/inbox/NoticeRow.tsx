@@ -25,11 +25,13 @@ export const NoticeRow = memo(function NoticeRow({ notice, onOpen }: NoticeRowPr
   const styles = useStyles();
   const markRead = useMarkRead();
   const announce = useAnnounce();
-  const { title, body } = noticeText(notice, notice, language);
+  // A newer server may send a topic that this app version has no text or icon for.
+  const isKnownTopic = notice.topic in TOPIC_LOOKS;
+  const { title, body } = isKnownTopic ? noticeText(notice, notice, language) : notice;
   const origin = `${format.time(notice.createdAt)} · ${notice.condoName}`;
   const isUnread = notice.readAt === null;
 
-  function open() {
+  function handlePress() {
     if (isUnread) void markRead.run(notice.id);
     onOpen(notice);
   }
@@ -38,10 +40,10 @@ export const NoticeRow = memo(function NoticeRow({ notice, onOpen }: NoticeRowPr
     <View style={styles.edgeToEdge}>
       <Touchable
         label={[title, isUnread && t('inbox.unread'), body, origin].filter(Boolean).join(', ')}
-        onPress={open}
+        onPress={handlePress}
         style={styles.row}
       >
-        <Emblem {...TOPIC_LOOKS[notice.topic]} />
+        {isKnownTopic ? <Emblem {...TOPIC_LOOKS[notice.topic]} /> : <Emblem icon="notifications" />}
         <Column gap={1} fill>
           <Txt kind="strong" colour={isUnread ? 'heading' : 'quiet'} style={styles.title}>
             {title}
