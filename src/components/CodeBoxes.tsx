@@ -52,7 +52,6 @@ export function CodeBoxes(props: CodeBoxesProps) {
         value={value}
         autoFocus={props.autoFocus}
         autoCorrect={false}
-        caretHidden
         onChangeText={(text) =>
           props.onChange(tidyCode(props.extract?.(text) ?? text).slice(0, length))
         }

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
+import type { ReplyOf } from '@domain/contract/replies';
 import type { RequestOf } from '@domain/contract/requests';
 import { EMAIL_CODE_PAUSE } from '@domain/text/codes';
 import { SECOND, type Instant } from '@domain/time/units';
@@ -32,14 +33,18 @@ export function useCodeSending() {
 
 export type CodeSending = ReturnType<typeof useCodeSending>;
 
-/** Where the code cost the account its password, it holds the token so that this can be said. */
+/** If verifying removed the account's password, sign-in waits for the user, with `heldToken`. */
 export function useCodeSignIn() {
   const { auth, call } = useServices();
-  const [heldToken, hold] = useState<string | null>(null);
+  const [heldToken, setHeldToken] = useState<string | null>(null);
+  // A code is single-use, so a retry after a failed `signInWithToken` has to reuse its reply.
+  const repliesByRequest = useRef<Record<string, ReplyOf<'verifyEmailCode'>>>({});
   const verify = useAction(async (request: RequestOf<'verifyEmailCode'>) => {
-    const { token, passwordRemoved } = await call('verifyEmailCode', request);
-    if (passwordRemoved) hold(token);
-    else await auth.signInWithToken(token);
+    const requestKey = JSON.stringify(request);
+    const reply = repliesByRequest.current[requestKey] ?? (await call('verifyEmailCode', request));
+    repliesByRequest.current[requestKey] = reply;
+    if (reply.passwordRemoved) setHeldToken(reply.token);
+    else await auth.signInWithToken(reply.token);
   });
   return { verify, heldToken };
 }

@@ -135,3 +135,18 @@ test('registering repeats its id after a lost reply, and waits for the membershi
   await settle(() => database.put('memberships', aMembership({ role: 'admin' })));
   expect(useSession.getState()).toMatchObject({ condoId: 'jacaranda', mode: 'manage' });
 });
+
+test('a verified code is not sent again when signing in with its token is retried', async () => {
+  const verifyEmailCode = jest.fn(() => ({ token: 'token', passwordRemoved: false }));
+  const { auth } = await launch({ ...SIGNED_OUT, replies: { verifyEmailCode } });
+  auth.signInWithToken.mockRejectedValueOnce(new Failed({ reason: 'offline' }));
+  await press('Sign in');
+  await fill('E-mail', 'ana@example.com');
+  await press('Get a code by e-mail');
+  await press('Send code');
+  await fill('Code', '123456');
+
+  await settle(() => fireEvent(screen.getByLabelText('Code'), 'submitEditing'));
+  expect(verifyEmailCode).toHaveBeenCalledTimes(1);
+  expect(auth.signInWithToken.mock.calls).toEqual([['token'], ['token']]);
+});
