@@ -8,6 +8,7 @@ import { shiftMonth } from '@domain/time/zone';
 import { useWords } from '@/i18n/Words';
 import { corner, size, space, themed } from '@/theme';
 
+import { useSpoken } from './Callout';
 import { Row } from './Layout';
 import { RoundButton } from './RoundButton';
 import { Touchable } from './Touchable';
@@ -30,6 +31,8 @@ export function MonthCalendar({ value, first = '0', last = '9', onChange }: DayC
   const { t, format, today } = useWords();
   const styles = useStyles();
   const [month, setMonth] = useState(value.slice(0, 7));
+  const monthLabel = format.day(`${month}-01`, 'month');
+  useSpoken(monthLabel);
 
   const renderDay = ({ date }: { date?: { dateString: Day; day: number } }) => {
     if (!date) return null;
@@ -65,7 +68,7 @@ export function MonthCalendar({ value, first = '0', last = '9', onChange }: DayC
           onPress={() => setMonth(shiftMonth(month, -1))}
         />
         <Txt kind="heading" centred aria-live="polite" style={styles.share}>
-          {format.day(`${month}-01`, 'month')}
+          {monthLabel}
         </Txt>
         <RoundButton
           icon="chevron-forward"

@@ -1,10 +1,11 @@
 import { memo, useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useWords } from '@/i18n/Words';
 import { corner, size, space, themed } from '@/theme';
 import { useSteadyCallback } from '@/utils/useSteadyCallback';
 
+import { useSpoken } from './Callout';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
@@ -20,8 +21,10 @@ interface StepperProps {
   min?: number;
   max?: number;
   onChange(value: number): void;
-  /** The value in words, or a control that shows it. */
-  children: ReactNode;
+  /** `value`, formatted for display and for screen readers. */
+  valueText: string;
+  /** A control that displays the value, in place of `valueText`. */
+  children?: ReactNode;
 }
 
 interface StepButtonProps {
@@ -61,21 +64,33 @@ const StepButton = memo(function StepButton({
 });
 
 export function Stepper(props: StepperProps) {
-  const { label, value, step, min = -Infinity, max = Infinity, onChange, children } = props;
+  const {
+    label,
+    value,
+    valueText,
+    step,
+    min = -Infinity,
+    max = Infinity,
+    onChange,
+    children,
+  } = props;
   const styles = useStyles();
-  const onStep = useSteadyCallback((sign: number) =>
-    onChange(Math.min(max, Math.max(min, value + sign * step))),
-  );
+  const [steppedValue, setSteppedValue] = useState<number>();
+  const onStep = useSteadyCallback((sign: number) => {
+    const nextValue = Math.min(max, Math.max(min, value + sign * step));
+    setSteppedValue(nextValue);
+    onChange(nextValue);
+  });
+  // iOS ignores `aria-live`.
+  useSpoken(Platform.OS === 'ios' && value === steppedValue ? valueText : undefined);
   return (
     <View role="group" aria-label={label} style={styles.track}>
       <StepButton direction="decrease" label={label} isAtLimit={value <= min} onStep={onStep} />
       <View style={styles.value} aria-live="polite">
-        {typeof children === 'string' ? (
-          <Txt kind={children.length > 7 ? 'label' : 'heading'} centred tabular>
-            {children}
+        {children ?? (
+          <Txt kind={valueText.length > 7 ? 'label' : 'heading'} centred tabular>
+            {valueText}
           </Txt>
-        ) : (
-          children
         )}
       </View>
       <StepButton direction="increase" label={label} isAtLimit={value >= max} onStep={onStep} />

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { spanOf } from '@domain/booking/lifecycle';
 
@@ -43,4 +44,12 @@ test('a check-in that is open in another condominium is one tap away', async () 
   await launch({ documents: { memberships: [aMembership(), office] } });
   await press('Check in, Office');
   expect(useSession.getState().condoId).toBe('office');
+});
+
+test('a stepper announces its new value on iOS, which has no live regions', async () => {
+  await launch();
+  await press(FREE_RANGE);
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await press('Increase Start');
+  expect(announce.mock.calls).toEqual(Platform.OS === 'ios' ? [['14:45']] : []);
 });

@@ -26,7 +26,8 @@ export const TimeInput = memo(function TimeInput(props: PropsWithChildren<TimeIn
   const { label, value, skipsPast, onChange, children } = props;
   const { timeZone } = useWords();
   const [rolledTo, setRolledTo] = useState<Instant>();
-  function pick(time: string): Instant {
+  const clockTime = clockOf(value, timeZone);
+  function resolveInstant(time: string): Instant {
     // A picker passes through other times on its way, and those must not move the day for good.
     const day = shiftDay(dayOf(value, timeZone), value === rolledTo ? -1 : 0);
     const sameDay = instantAt(day, time, timeZone);
@@ -37,11 +38,11 @@ export const TimeInput = memo(function TimeInput(props: PropsWithChildren<TimeIn
   }
   return (
     <Labelled label={label} half>
-      <Stepper label={label} value={value} step={SLOT} onChange={onChange}>
+      <Stepper label={label} value={value} valueText={clockTime} step={SLOT} onChange={onChange}>
         <TimePicker
           label={label}
-          value={clockOf(value, timeZone)}
-          onChange={(time) => onChange(pick(time))}
+          value={clockTime}
+          onChange={(time) => onChange(resolveInstant(time))}
         />
       </Stepper>
       {children}
@@ -54,9 +55,7 @@ export const DurationInput = memo(function DurationInput(props: SlotInputProps) 
   const { format } = useWords();
   return (
     <Labelled label={props.label} half>
-      <Stepper {...DURATION_BOUNDS} {...props}>
-        {format.duration(props.value)}
-      </Stepper>
+      <Stepper {...DURATION_BOUNDS} {...props} valueText={format.duration(props.value)} />
     </Labelled>
   );
 });

@@ -58,9 +58,13 @@ export function AddChargersSheet({ stationId, onClose }: { stationId?: string; o
         {labels.length > 1 && <Txt kind="small">{preview(labels)}</Txt>}
         <Row wrap>
           <Column style={styles.stepper}>
-            <Stepper {...howMany} step={1} min={1} max={LIMITS.chargers}>
-              {String(count)}
-            </Stepper>
+            <Stepper
+              {...howMany}
+              step={1}
+              min={1}
+              max={LIMITS.chargers}
+              valueText={String(count)}
+            />
           </Column>
           <PillChoice {...howMany} options={USUAL_COUNTS} />
         </Row>

@@ -40,7 +40,7 @@ export function CountRule({ rule, draft }: { rule: keyof typeof UNITS; draft: Ru
       label={label}
       limits={`${t('rules.limits', bounds)} ${unitOf(bounds.max)}`}
       stepper={
-        <Stepper {...bounds} label={label} value={value} onChange={set}>
+        <Stepper {...bounds} label={label} value={value} valueText={String(value)} onChange={set}>
           <TextInput
             aria-label={label}
             aria-invalid={isInvalid}

@@ -35,11 +35,7 @@ export function DurationRule({
         min: format.duration(bounds.min),
         max: format.duration(bounds.max),
       })}
-      stepper={
-        <Stepper {...bounds} {...choice}>
-          {format.duration(choice.value)}
-        </Stepper>
-      }
+      stepper={<Stepper {...bounds} {...choice} valueText={format.duration(choice.value)} />}
     >
       <Switcher
         {...choice}

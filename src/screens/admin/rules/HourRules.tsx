@@ -29,7 +29,13 @@ function ClockRule({ rule, draft }: ClockRuleProps) {
     <RuleRow
       label={label}
       stepper={
-        <Stepper label={label} value={minuteOfDay(value)} step={SLOT_MINUTES} onChange={stepTo}>
+        <Stepper
+          label={label}
+          value={minuteOfDay(value)}
+          valueText={value}
+          step={SLOT_MINUTES}
+          onChange={stepTo}
+        >
           <TimePicker label={label} value={value} onChange={set} />
         </Stepper>
       }

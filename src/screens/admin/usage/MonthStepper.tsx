@@ -1,5 +1,6 @@
 import { dayOf, shiftMonth } from '@domain/time/zone';
 
+import { useSpoken } from '@/components/Callout';
 import { Row } from '@/components/Layout';
 import { RoundButton } from '@/components/RoundButton';
 import { Txt } from '@/components/Txt';
@@ -18,6 +19,8 @@ export function MonthStepper({
   const { t, format, today } = useWords();
   const styles = useStyles();
   const { createdAt, timeZone } = useBuilding().condo;
+  const monthLabel = format.day(`${month}-01`, 'month');
+  useSpoken(monthLabel);
   return (
     <Row style={styles.track}>
       <RoundButton
@@ -28,7 +31,7 @@ export function MonthStepper({
         onPress={() => onChange(shiftMonth(month, -1))}
       />
       <Txt kind="strong" centred aria-live="polite" style={styles.month}>
-        {format.day(`${month}-01`, 'month')}
+        {monthLabel}
       </Txt>
       <RoundButton
         look="bare"
