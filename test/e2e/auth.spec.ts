@@ -1,4 +1,5 @@
 import { EMAIL_CODE_PAUSE } from '@domain/text/codes';
+import { SECOND } from '@domain/time/units';
 
 import { allHaving } from './support/documents';
 import { expect, test } from './support/fixtures';
@@ -97,6 +98,9 @@ test('a reset replaces a forgotten password', async ({ phone, secondPhone, sandb
   await expect(phone.button(/^Ana Souza/)).toBeVisible();
   expect(await signInOverHttp(ana)).toHaveProperty('error');
 
+  // The rules reject a password sign-in made in the same second as the reset.
+  const [{ sessionCutoff }] = await usersAt(sandbox, ana.email);
+  await expect.poll(() => Math.floor(Date.now() / SECOND)).toBeGreaterThan(sessionCutoff);
   await startSigningIn(secondPhone, 'ANA@example.com');
   await secondPhone.field('Password').fill('a fresh password');
   await secondPhone.field('Password').press('Enter');

@@ -108,6 +108,8 @@ test('a booking by keyboard whose reply is lost still opens the reservation', as
   }).toPass({ intervals: [0] });
   await phone.page.keyboard.press('Enter');
   await expect(phone.role('heading', 'Reservation')).toBeVisible();
+  // The listener can deliver the reservation while `route.fetch` is still in flight.
+  await phone.page.unrouteAll({ behavior: 'wait' });
   expect(await allOf(sandbox, 'reservations', building.condoId)).toHaveLength(1);
 });
 
