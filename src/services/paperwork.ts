@@ -11,6 +11,9 @@ interface TextFile {
   content: string;
 }
 
+/** In points. On iOS, expo-print defaults to none. A poster still has to fit a Letter page. */
+const IOS_PAGE_MARGINS = { top: 20, bottom: 20, left: 40, right: 40 };
+
 /** In a browser, expo-print would print the app's own page instead. */
 function printFromFrame(html: string): void {
   const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, hidden: true });
@@ -29,7 +32,7 @@ function download({ name, mimeType, content }: TextFile): void {
 
 export async function print(html: string): Promise<void> {
   if (Platform.OS === 'web') return printFromFrame(html);
-  await printAsync({ html }).catch((error: { code?: string }) => {
+  await printAsync({ html, margins: IOS_PAGE_MARGINS }).catch((error: { code?: string }) => {
     // iOS reports a dialog that was closed without printing as an error.
     if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
   });
