@@ -4,12 +4,11 @@ import { notificationAsync } from 'expo-haptics';
 import { Platform, RefreshControl } from 'react-native';
 
 import * as grid from '@domain/booking/grid';
-import { spanOf } from '@domain/booking/lifecycle';
-import { HOUR } from '@domain/time/units';
+import { DAY, HOUR } from '@domain/time/units';
 
 import { press, settle } from './support/actions';
 import { launch, refusing, requestsTo } from './support/launch';
-import { aCharger, aReservation } from '../support/records';
+import { aCharger, aReservation, createOccupancy } from '../support/records';
 import { at } from '../support/time';
 
 jest.mock('expo-haptics', () => ({
@@ -18,15 +17,6 @@ jest.mock('expo-haptics', () => ({
 }));
 
 const FREE_RANGE = 'Bay A1, free, 14:30 to midnight';
-
-const occupancyWith = (reservation) => ({
-  id: `${reservation.chargerId}_2027-06-08`,
-  condoId: 'jacaranda',
-  chargerId: reservation.chargerId,
-  day: '2027-06-08',
-  spans: [spanOf(reservation)],
-  stays: [],
-});
 
 test('a free range is booked in two taps, with a haptic', async () => {
   const services = await launch({
@@ -77,7 +67,7 @@ test('a neighbour’s booking redraws that charger’s card only', async () => {
   const { database } = await launch();
   const drawn = jest.spyOn(grid, 'runsOf');
   const reservation = aReservation(at('14:30'), 60, { chargerId: 'c2' });
-  await settle(() => database.put('occupancy', occupancyWith(reservation)));
+  await settle(() => database.put('occupancy', createOccupancy(reservation)));
   expect(drawn.mock.calls.map(([, , { charger }]) => charger.id)).toEqual(['c2']);
   expect(screen.getByRole('button', { name: 'Bay A2, free, 15:30 to midnight' })).toBeOnTheScreen();
 });
@@ -114,4 +104,12 @@ test('of 100 chargers only a few are drawn, and a filter narrows them', async ()
   await press('CCS2', 'radio');
   expect(cards()).toHaveLength(1);
   expect(screen.getByText('Bay 99')).toBeOnTheScreen();
+});
+
+test('a phone whose clock is a day ahead opens on the server’s today', async () => {
+  let sendServerTime;
+  const serverTime = () => new Promise((resolve) => (sendServerTime = resolve));
+  await launch({ now: at('14:20') + DAY, replies: { serverTime } });
+  await settle(() => sendServerTime({ now: at('14:20') }));
+  expect(screen.getByRole('radio', { name: 'Today, Tuesday 8 June' })).toBeChecked();
 });

@@ -1,5 +1,5 @@
 // Documents as the server writes them, for tests that run without it.
-import { checkInDeadline } from '@domain/booking/lifecycle';
+import { checkInDeadline, spanOf } from '@domain/booking/lifecycle';
 import { DEFAULT_RULES } from '@domain/rules/presets';
 import { lasting } from '@domain/time/intervals';
 
@@ -120,5 +120,19 @@ export function aReservation(start: number, minutes = 60, changes = {}) {
     createdAt,
     updatedAt: createdAt,
     ...changes,
+  };
+}
+
+/** The occupancy document of `reservations`, which share one charger and start on 8 June. */
+export function createOccupancy(...reservations) {
+  const [{ condoId, chargerId }] = reservations;
+  const day = '2027-06-08';
+  return {
+    id: `${chargerId}_${day}`,
+    condoId,
+    chargerId,
+    day,
+    spans: reservations.map(spanOf),
+    stays: [],
   };
 }

@@ -3,6 +3,7 @@ import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react'
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
 import { horizon } from '@domain/booking/availability';
+import type { Day } from '@domain/time/units';
 import { dayOf, shiftDay } from '@domain/time/zone';
 
 import { DayCards } from '@/components/DayCards';
@@ -52,8 +53,8 @@ export function AvailabilityScreen() {
   useScrollToTop(list);
 
   const lastDay = dayOf(horizon(setting), setting.timeZone);
-  const [chosenDay, setDay] = useState(today);
-  const day = chosenDay >= today && chosenDay <= lastDay ? chosenDay : today;
+  const [selectedDay, setSelectedDay] = useState<Day>();
+  const day = selectedDay && selectedDay >= today && selectedDay <= lastDay ? selectedDay : today;
   const occupancy = useOccupancy(day);
   const byCharger = useMemo(
     () => new Map(occupancy.data?.map((each) => [each.chargerId, each])),
@@ -84,7 +85,7 @@ export function AvailabilityScreen() {
   const header = (
     <>
       <NowCard />
-      <DayCards value={day} first={today} last={lastDay} onChange={setDay} />
+      <DayCards value={day} first={today} last={lastDay} onChange={setSelectedDay} />
       <GridTools />
     </>
   );
