@@ -6,11 +6,11 @@ import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 
 import { spanOf } from '@domain/booking/lifecycle';
-import { MINUTE } from '@domain/time/units';
+import { MINUTE, SECOND } from '@domain/time/units';
 
-import { press, setOnline, settle } from './support/actions';
+import { passTime, press, setOnline, settle } from './support/actions';
 import { launch, refusing, requestsTo } from './support/launch';
-import { aMembership, aReservation } from '../support/records';
+import { aMembership, aReservation, createOccupancy } from '../support/records';
 import { at } from '../support/time';
 
 jest.mock('expo-camera', () => ({ CameraView: () => null, useCameraPermissions: jest.fn() }));
@@ -186,4 +186,33 @@ describe('the detail', () => {
     expect(type).toEqual({ mimeType: 'text/calendar', UTI: 'com.apple.ical.ics' });
     expect(await new File(uri).text()).toContain('DTSTART:20270608T210000Z');
   });
+});
+
+describe('a charge that cannot be extended', () => {
+  test('names the reservation that follows it', async () => {
+    const reservation = mine('14:00', CHARGING);
+    const { database } = await launchWith(reservation, DETAIL);
+    await settle(() =>
+      database.put('occupancy', createOccupancy(reservation, aReservation(at('15:00')))),
+    );
+    await press('Extend');
+    expectTexts('This charge has to end at 15:00', 'Bay A1 is booked right after it.');
+  });
+
+  test('names the rule that limits it', async () => {
+    await launchWith(aReservation(at('14:00'), 240, { id: 'mine', ...CHARGING }), DETAIL);
+    await press('Extend');
+    expectTexts('This charge has to end at 18:00', 'Reservations here last up to 4 h.');
+  });
+});
+
+test('a countdown tick does not re-render its card', async () => {
+  await launchWith(mine('14:30'));
+  await press('Reservations', 'tab');
+  const getCardProps = () =>
+    screen.getByRole('button', { name: /Bay A1, Garage B2 · Today/ }).props;
+  const initialProps = getCardProps();
+  await passTime(SECOND);
+  expect(screen.getByRole('timer')).toHaveTextContent('24 min 59 s');
+  expect(getCardProps()).toBe(initialProps);
 });

@@ -125,3 +125,15 @@ test('reservations that end badly, and a free charger', async ({ phone, building
   await phone.field(t('scan.code')).fill('K7M');
   await phone.capture('scanner-camera-denied');
 });
+
+test('a charge with a reservation right after it', async ({ phone, building }) => {
+  const { ana, bruno, condoId, c1 } = building;
+  const { t } = phone;
+  await ana.call('checkIn', { ...(await book(ana, c1, at('14:30'))), code: c1.code });
+  await book(bruno, c1, at('15:30'));
+  await phone.launchAs(ana, condoId);
+  await phone.button(startingWith(t('reservations.checkOut'))).click();
+  await phone.button(t('common.close')).click();
+  await phone.button(t('extend.title')).click();
+  await phone.capture('reservation-extend-unavailable');
+});

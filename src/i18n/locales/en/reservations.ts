@@ -120,6 +120,9 @@ export const extend = {
   extra: 'Extra time',
   confirm: 'Extend until {{time}}',
   done: 'Extended until {{time}}',
+  endsAt: 'This charge has to end at {{time}}',
+  bookedNext: '{{charger}} is booked right after it.',
+  findAnotherTime: 'Find another time',
 };
 
 export const trouble = {

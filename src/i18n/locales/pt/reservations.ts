@@ -122,6 +122,9 @@ export const extend: typeof english.extend = {
   extra: 'Tempo extra',
   confirm: 'Estender até {{time}}',
   done: 'Reserva estendida até {{time}}',
+  endsAt: 'Esta recarga precisa terminar às {{time}}',
+  bookedNext: '{{charger}} tem outra reserva logo em seguida.',
+  findAnotherTime: 'Procurar outro horário',
 };
 
 export const trouble: typeof english.trouble = {
