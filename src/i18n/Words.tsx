@@ -22,13 +22,21 @@ interface Words {
 
 const WordsContext = createContext<Words | null>(null);
 
-/** Everything inside it writes its times in that zone. */
+/** Caches the calls without `options`: a grid repeats the same few keys in every tile. */
+function memoizeTranslations(translate: TFunction): TFunction {
+  const cache: Record<string, string> = {};
+  return ((key: never, options?: never) =>
+    options ? translate(key, options) : (cache[key] ??= translate(key))) as TFunction;
+}
+
+/** Its descendants format times in `timeZone`. */
 export function WordsProvider({ timeZone, children }: PropsWithChildren<{ timeZone: string }>) {
   const language = useLanguage();
-  const { t } = useTranslation(
+  const { t: translate } = useTranslation(
     'translation',
     useMemo(() => ({ i18n, lng: language }), [language]),
   );
+  const t = useMemo(() => memoizeTranslations(translate), [translate]);
   const today = useClock((now) => dayOf(now, timeZone));
   const words = useMemo(
     () => ({ t, language, timeZone, today, format: createFormats(t, language, timeZone, today) }),
