@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
@@ -23,7 +23,7 @@ interface PillChoiceProps<T> extends ChoiceProps<T> {
 }
 
 export function PillChoice<T>({ label, options, value, onChange, layout }: PillChoiceProps<T>) {
-  const pillFor = (option: Option<T>) => (
+  const pills = options.map((option) => (
     <Pill
       key={String(option.value)}
       label={option.label}
@@ -31,7 +31,7 @@ export function PillChoice<T>({ label, options, value, onChange, layout }: PillC
       onPress={() => onChange(option.value)}
       style={layout === 'spread' && styles.spread}
     />
-  );
+  ));
   return (
     <View
       role="radiogroup"
@@ -39,19 +39,16 @@ export function PillChoice<T>({ label, options, value, onChange, layout }: PillC
       style={layout === 'scroll' ? styles.bleed : styles.wrap}
     >
       {layout === 'scroll' ? (
-        <FlatList
+        <ScrollView
           horizontal
-          data={options}
-          keyExtractor={(option) => String(option.value)}
-          renderItem={({ item }) => pillFor(item)}
-          initialNumToRender={5}
-          windowSize={3}
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrolled}
-        />
+        >
+          {pills}
+        </ScrollView>
       ) : (
-        options.map(pillFor)
+        pills
       )}
     </View>
   );

@@ -6,7 +6,7 @@ import { Platform, RefreshControl } from 'react-native';
 import * as grid from '@domain/booking/grid';
 import { DAY, HOUR } from '@domain/time/units';
 
-import { press, settle } from './support/actions';
+import { fill, press, settle } from './support/actions';
 import { launch, refusing, requestsTo } from './support/launch';
 import { aCharger, aReservation, createOccupancy } from '../support/records';
 import { at } from '../support/time';
@@ -112,4 +112,20 @@ test('a phone whose clock is a day ahead opens on the server’s today', async (
   await launch({ now: at('14:20') + DAY, replies: { serverTime } });
   await settle(() => sendServerTime({ now: at('14:20') }));
   expect(screen.getByRole('radio', { name: 'Today, Tuesday 8 June' })).toBeChecked();
+});
+
+test('among many chargers, Reserve switches to one found by search', async () => {
+  const chargers = Array.from({ length: 30 }, (_, n) =>
+    aCharger({ id: `c${n}`, label: `Bay ${n}` }),
+  );
+  const replies = { createReservation: () => ({ reservationId: 'new' }) };
+  const services = await launch({ documents: { chargers }, replies });
+  await press('Bay 0, free, 14:30 to midnight');
+  await press('Change charger');
+  await fill(/^Search/, 'bay 27');
+  await press('Bay 27', 'radio');
+  await press('Confirm reservation');
+  expect(requestsTo(services, 'createReservation')).toMatchObject([
+    { chargerId: 'c27', start: at('14:30') },
+  ]);
 });

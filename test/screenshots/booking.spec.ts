@@ -39,3 +39,16 @@ test('availability and reserve', async ({ phone, livedIn }) => {
   await phone.radio(/ 14 /).click();
   await phone.capture('availability-offline-unsaved');
 });
+
+test('Reserve in a building with many chargers', async ({ phone, building }) => {
+  const { t } = phone;
+  const station = await building.condo.addStation('Roof', 'Level 4');
+  for (let number = 1; number <= 14; number++)
+    await building.condo.addCharger(station, `Roof ${number}`);
+  await phone.launchAs(building.ana, building.condoId);
+  await phone.capture('availability-many-chargers');
+  await phone.button(`15:00, ${t('common.cell.free')}`).click();
+  await phone.capture('reserve-many-chargers');
+  await phone.button(t('reserve.changeCharger')).click();
+  await phone.capture('reserve-charger-picker');
+});

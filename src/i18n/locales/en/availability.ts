@@ -44,6 +44,8 @@ export const reserve = {
   running: 'This slot has started, so it cannot be cancelled. Check in before {{time}}.',
   useDuration: 'Use {{duration}}',
   useStart: 'Start at {{when}}',
+  change: 'Change',
+  changeCharger: 'Change charger',
   useCharger: 'Use {{charger}}',
   useBoth: '{{charger}}, {{when}}',
   seeMine: 'See mine',

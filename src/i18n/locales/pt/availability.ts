@@ -46,6 +46,8 @@ export const reserve: typeof english.reserve = {
   running: 'Este horário já começou e não pode ser cancelado. Faça o check-in antes das {{time}}.',
   useDuration: 'Usar {{duration}}',
   useStart: 'Começar às {{when}}',
+  change: 'Trocar',
+  changeCharger: 'Trocar carregador',
   useCharger: 'Usar {{charger}}',
   useBoth: '{{charger}}, {{when}}',
   seeMine: 'Ver as minhas',

@@ -14,9 +14,9 @@ import { Switcher } from '@/components/Switcher';
 import { useBuilding } from '@/hooks/useBuilding';
 import type { ScheduleFilter } from '@/hooks/useSchedule';
 import { useWords } from '@/i18n/Words';
+import { ChargerPickerSheet } from '@/screens/common/ChargerPickerSheet';
 import { ZoneNote } from '@/screens/common/StandingNotes';
 
-import { ChargerFilterSheet } from './ChargerFilterSheet';
 
 interface ScheduleFiltersProps {
   filter: ScheduleFilter;
@@ -25,7 +25,7 @@ interface ScheduleFiltersProps {
 
 export function ScheduleFilters({ filter, onChange }: ScheduleFiltersProps) {
   const { t, format, today } = useWords();
-  const { chargerById } = useBuilding();
+  const { chargers, chargerById } = useBuilding();
   const [choosing, setChoosing] = useState<keyof ScheduleFilter | null>(null);
   const close = () => setChoosing(null);
 
@@ -89,7 +89,9 @@ export function ScheduleFilters({ filter, onChange }: ScheduleFiltersProps) {
         />
       )}
       {choosing === 'chargerId' && (
-        <ChargerFilterSheet
+        <ChargerPickerSheet
+          chargers={chargers}
+          nullOptionLabel={t('schedule.allChargers')}
           value={filter.chargerId}
           onChange={(chargerId) => choose({ chargerId })}
           onClose={close}

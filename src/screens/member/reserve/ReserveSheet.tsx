@@ -77,7 +77,7 @@ function ReserveSheet({ request, first }: { request: ReserveRequest; first: Site
       {editing ? (
         <Txt colour="quiet">{`${first.label} · ${format.charger(first)}`}</Txt>
       ) : (
-        <ChargerChoice first={first} value={selection.chargerId} onChange={change} />
+        <ChargerChoice selected={situation.charger} onChange={change} />
       )}
       <SlotStrip charger={situation.charger} slot={draft.slot} reservationId={editing?.id} />
       {/* The sheet grows upwards, so a note here leaves the steppers under the finger. */}
