@@ -35,23 +35,33 @@ export function addStrike(
   return { strikes: spent, count, blockEndsAt };
 }
 
+/** Adds again, in order, the strikes that are unspent or whose block ends at `from` or later. */
+function recountStrikes(strikes: readonly Strike[], from: Instant, rules: RuleValues): Strike[] {
+  const isUnaffected = ({ blockEndsAt }: Strike) => blockEndsAt !== null && blockEndsAt < from;
+  let recounted = strikes.filter(isUnaffected);
+  for (const strike of strikes.filter((each) => !isUnaffected(each))) {
+    recounted = addStrike(recounted, strike, rules).strikes;
+  }
+  return recounted;
+}
+
 /**
- * Drops a strike. A running block that depended on it falls, and its other strikes count again.
- * `blockEndsAt` is the end of any block that still stands.
+ * Removes a strike. If a running block depended on it, the remaining strikes are recounted as if
+ * it had never been added. The result's `blockEndsAt` is null unless a block is running at `now`.
  */
 export function removeStrike(
-  earlier: readonly Strike[],
+  stored: readonly Strike[],
   reservationId: string,
+  rules: RuleValues,
   now: Instant,
 ): Omit<Verdict, 'count'> {
-  const fallen = earlier.find((strike) => strike.reservationId === reservationId)?.blockEndsAt ?? 0;
-  const strikes = earlier
-    .filter((strike) => strike.reservationId !== reservationId)
-    .map((each) =>
-      fallen > now && each.blockEndsAt === fallen ? { ...each, blockEndsAt: null } : each,
-    );
-  const standing = Math.max(0, ...strikes.map((strike) => strike.blockEndsAt ?? 0));
-  return { strikes, blockEndsAt: standing > now ? standing : null };
+  const removed = stored.find((strike) => strike.reservationId === reservationId);
+  const remaining = stored.filter((strike) => strike !== removed);
+  const dependentBlockEnd = removed?.blockEndsAt ?? 0;
+  const strikes =
+    dependentBlockEnd > now ? recountStrikes(remaining, dependentBlockEnd, rules) : remaining;
+  const latestBlockEnd = Math.max(0, ...strikes.map((strike) => strike.blockEndsAt ?? 0));
+  return { strikes, blockEndsAt: latestBlockEnd > now ? latestBlockEnd : null };
 }
 
 /** A lifted block ends now, and its strikes stay spent. */

@@ -120,3 +120,24 @@ scenario('a lifted block stays lifted', async (world) => {
   expect(await blockOf(ana)).toBeNull();
   expect(await topicsOf(ana)).toContain('block_lifted');
 });
+
+scenario(
+  'excusing a no-show keeps the member blocked when a later one restores the limit',
+  async ({ sandbox, condo, helena, ana, c1, miss, blockOf, noticesOf }) => {
+    await condo.setRules({ noShowLimit: 2 });
+    await book(ana, c1, at('Thu 10:00'));
+    const firstNoShow = await miss(ana, c1, '10:00');
+    await miss(ana, c1, 'Wed 10:00');
+    await sandbox.passTo(at('Thu 10:15'));
+
+    sandbox.now = at('Thu 12:00');
+    await helena.call('excuseNoShow', firstNoShow);
+
+    expect(await blockOf(ana)).toMatchObject({ until: at(BLOCK_END) });
+    const newNotices = (await noticesOf(ana)).filter(({ createdAt }) => createdAt === sandbox.now);
+    expect(newNotices).toMatchObject([
+      { topic: 'blocked', params: { until: at(BLOCK_END) } },
+      { topic: 'no_show_excused' },
+    ]);
+  },
+);

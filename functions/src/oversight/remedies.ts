@@ -2,6 +2,7 @@ import { checkedOut } from '@domain/booking/lifecycle';
 import { endBlock, removeStrike } from '@domain/booking/strikes';
 import { memberKey } from '@domain/model/collections';
 import type { Reservation } from '@domain/model/reservations';
+import type { Instant } from '@domain/time/units';
 
 import { administer, requireAdmin } from '../calls/access';
 import type { Call, Handler } from '../calls/handler';
@@ -35,22 +36,34 @@ export const endReservation: Handler<'endReservation'> = (call, { reservationId 
     logRemedy(call, ledger, 'reservation_ended');
   });
 
+/** Sets the end of the member's running block to `until`, or deletes the block if that is null. */
+function updateRunningBlock(ledger: Ledger, until: Instant | null): void {
+  const { attempt, block } = ledger;
+  if (!block || block.until <= attempt.now || block.until === until) return;
+  if (until === null) {
+    attempt.remove('blocks', block.id);
+    notifyDriver(ledger, { topic: 'block_lifted', params: {} });
+  } else {
+    attempt.put('blocks', { ...block, until });
+    notifyDriver(ledger, { topic: 'blocked', params: { until } });
+  }
+}
+
 export const excuseNoShow: Handler<'excuseNoShow'> = (call, { reservationId }) =>
   remedy(call, reservationId, async (ledger, reservation) => {
     if (reservation.status !== 'no_show') refuse({ reason: 'not_a_no_show' });
     if (reservation.excused) return;
-    const { attempt, membership, block } = ledger;
-    const left = removeStrike(membership?.strikes ?? [], reservationId, attempt.now);
-    record(ledger, { ...reservation, excused: true }, { strikes: left.strikes });
+    const { attempt, membership, rules } = ledger;
+    const { strikes, blockEndsAt } = removeStrike(
+      membership?.strikes ?? [],
+      reservationId,
+      rules,
+      attempt.now,
+    );
+    record(ledger, { ...reservation, excused: true }, { strikes });
     notifyDriver(ledger, { topic: 'no_show_excused', params: slotOf(ledger) });
     logRemedy(call, ledger, 'no_show_excused');
-
-    if (block && left.blockEndsAt !== null) {
-      attempt.put('blocks', { ...block, until: left.blockEndsAt });
-    } else if (block && block.until > attempt.now) {
-      attempt.remove('blocks', block.id);
-      notifyDriver(ledger, { topic: 'block_lifted', params: {} });
-    }
+    updateRunningBlock(ledger, blockEndsAt);
 
     const [dispute] = await attempt.watch(['problems', problemId(reservation, 'dispute')]);
     if (dispute) attempt.put('problems', { ...dispute, status: 'resolved' });
