@@ -1,5 +1,6 @@
 import type { Connector } from './building';
 import type { Span } from './reservations';
+import type { Interval } from '../time/intervals';
 import { DAY, type Day, type Instant } from '../time/units';
 
 export const LANGUAGES = ['en', 'pt'] as const;
@@ -49,6 +50,10 @@ export interface Strike {
   blockEndsAt: Instant | null;
 }
 
+export interface FreedInterval extends Interval {
+  chargerId: string;
+}
+
 export interface Membership extends Pick<User, 'name' | 'email' | 'emailConfirmed' | 'plate'> {
   id: string;
   condoId: string;
@@ -67,6 +72,8 @@ export interface Membership extends Pick<User, 'name' | 'email' | 'emailConfirme
   lastConnector: Connector | null;
   lastDurationMin: number | null;
   queueEntryId: string | null;
+  /** Time that the member gave up, which is never announced to them. Absent until they book. */
+  freedIntervals?: FreedInterval[];
   lastOpportunityDay: Day | null;
   /** Moves to the next midnight once the day's opportunity notices are used up. */
   nextOpportunityAt: Instant;

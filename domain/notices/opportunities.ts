@@ -1,9 +1,9 @@
 import { freeRanges, openHours, type Setting } from '../booking/availability';
 import { isOverstaying, withOverstay } from '../booking/lifecycle';
 import type { SitedCharger } from '../model/building';
-import type { Membership } from '../model/people';
+import type { FreedInterval, Membership } from '../model/people';
 import type { Span } from '../model/reservations';
-import { minutesOf, type Interval } from '../time/intervals';
+import { minutesOf, overlaps, type Interval } from '../time/intervals';
 import { DAY, HOUR, ceilToSlot, type Instant } from '../time/units';
 import { clockOf, dayInterval, dayOf } from '../time/zone';
 
@@ -33,6 +33,13 @@ export function findOpportunity(
       dayOf(range.start, timeZone) === dayOf(now, timeZone),
   );
 }
+
+/** Whether the member gave up any part of `interval`, however many offers it has been in since. */
+export const hasFreedInterval = (
+  { freedIntervals = [] }: Membership,
+  interval: FreedInterval,
+): boolean =>
+  freedIntervals.some((own) => own.chargerId === interval.chargerId && overlaps(own, interval));
 
 /** Counts one more notice: the second of a day is the last. */
 export function afterOpportunity(membership: Membership, { now, timeZone }: Setting): Membership {

@@ -138,3 +138,40 @@ scenario('time is announced once, and not while a car is still on the charger', 
   await sandbox.passTo(at('11:15'));
   expect(await heardBy(world.ana)).toEqual([at('18:00')]);
 });
+
+const OFFER_FAILURES = {
+  'was declined': ({ helena }, entry) => helena.call('declineOffer', entry),
+  expired: ({ sandbox }) => sandbox.passTo(at('09:11')),
+};
+
+for (const [status, failOffer] of Object.entries(OFFER_FAILURES)) {
+  scenario(
+    `the time of an offer that ${status} is not announced to whoever freed it`,
+    async (world) => {
+      const { sandbox, helena, ana, bruno, queue } = world;
+      const { brunoFrees, heardBy } = await regulars(world);
+      const entry = await queue(helena, '13:00', { earliestStart: at('13:00') });
+      await brunoFrees('13:00');
+      await failOffer(world, entry);
+      await sandbox.passTo(at('09:12'));
+      expect([await heardBy(ana), await heardBy(bruno)]).toEqual([[at('13:00')], []]);
+    },
+  );
+}
+
+scenario(
+  'a declined offer is not announced to whoever freed a part of it earlier',
+  async (world) => {
+    const { sandbox, helena, ana, bruno, c1, queue, newMembers } = world;
+    const { brunoFrees, heardBy } = await regulars(world);
+    const [carla] = await newMembers(1);
+    const secondHour = await book(carla, c1, at('14:00'));
+    const entry = await queue(helena, '13:00', { earliestStart: at('13:00'), durationMin: 120 });
+    await brunoFrees('13:30', 30);
+    await carla.call('cancelReservation', secondHour);
+    await sandbox.passTo(at('09:01'));
+    await helena.call('declineOffer', entry);
+    await sandbox.passTo(at('09:02'));
+    expect([await heardBy(ana), await heardBy(bruno)]).toEqual([[at('13:30'), at('13:00')], []]);
+  },
+);

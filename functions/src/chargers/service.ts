@@ -26,6 +26,6 @@ export function offerNewTime(
     end: attempt.now + RULE_BOUNDS.advanceDays.max * DAY,
   },
 ): void {
-  const freed = { condoId, chargerId, start, end, freedAt: attempt.now, freedBy: null };
+  const freed = { condoId, chargerId, start, end, freedAt: attempt.now, isNew: true };
   leaveJob(attempt, { kind: 'offer_time', ...freed });
 }

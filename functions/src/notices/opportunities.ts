@@ -1,7 +1,7 @@
 import { spansIn } from '@domain/booking/availability';
 import { findBreach } from '@domain/booking/checks';
 import type { Membership } from '@domain/model/people';
-import { afterOpportunity, findOpportunity } from '@domain/notices/opportunities';
+import { afterOpportunity, findOpportunity, hasFreedInterval } from '@domain/notices/opportunities';
 import { lasting } from '@domain/time/intervals';
 import { SLOT_MINUTES } from '@domain/time/units';
 import { dayOf } from '@domain/time/zone';
@@ -10,7 +10,6 @@ import { noticeId, notify, type Draft } from './write';
 import { loadCharger, loadSetting } from '../condominiums/load';
 import { transact, type Work } from '../engine/work';
 import type { Job } from '../store/documents';
-import { digest } from '../store/ids';
 import { chargerOccupancyFrom, opportunityAudience, runningBlocks } from '../store/queries';
 
 const MEMBERS_PER_COMMIT = 100;
@@ -33,14 +32,14 @@ export async function announceTime(work: Work, job: Job<'announce_time'>): Promi
     store.find(opportunityAudience(condoId, charger.connector, now)),
     store.find(runningBlocks(condoId, now)),
   ]);
-  const wantsToHear = (membership: Membership | null): membership is Membership => {
+  const isRecipient = (membership: Membership | null): membership is Membership => {
     if (!membership || membership.nextOpportunityAt > now) return false;
     const blockedUntil = blocks.find(({ id }) => id === membership.id)?.until ?? null;
     const situation = { ...setting, membership, blockedUntil, charger, spans };
     const couldBook = !findBreach(situation, lasting(time.start, SLOT_MINUTES));
-    return couldBook && digest(membership.userId) !== job.freedBy;
+    return couldBook && !hasFreedInterval(membership, { chargerId, ...time });
   };
-  const draftFor = ({ userId }: Membership): Draft => ({
+  const buildDraft = ({ userId }: Membership): Draft => ({
     userId,
     refId: chargerId,
     occasion: job.start,
@@ -48,17 +47,17 @@ export async function announceTime(work: Work, job: Job<'announce_time'>): Promi
     params: { charger: charger.label, ...time },
   });
 
-  const audience = candidates.filter(wantsToHear);
-  for (let from = 0; from < audience.length; from += MEMBERS_PER_COMMIT) {
-    const batch = audience.slice(from, from + MEMBERS_PER_COMMIT);
+  const recipients = candidates.filter(isRecipient);
+  for (let from = 0; from < recipients.length; from += MEMBERS_PER_COMMIT) {
+    const batch = recipients.slice(from, from + MEMBERS_PER_COMMIT);
     await transact(work, async (attempt) => {
       const members = await attempt.watch(...batch.map(({ id }) => ['memberships', id] as const));
-      const told = await attempt.watch(
-        ...batch.map((member) => ['notifications', noticeId(condoId, draftFor(member))] as const),
+      const sentNotices = await attempt.watch(
+        ...batch.map((member) => ['notifications', noticeId(condoId, buildDraft(member))] as const),
       );
-      for (const member of members.filter((_, index) => !told[index]).filter(wantsToHear)) {
+      for (const member of members.filter((_, index) => !sentNotices[index]).filter(isRecipient)) {
         attempt.put('memberships', afterOpportunity(member, setting));
-        notify(attempt, condo, draftFor(member));
+        notify(attempt, condo, buildDraft(member));
       }
     });
   }

@@ -78,9 +78,9 @@ export async function offerTime(work: Work, job: Job<'offer_time'>): Promise<'ke
   while (outcome === 'changed') outcome = await matchOnce(work, job);
 
   const now = work.now();
-  const waits = outcome === 'occupied';
-  if (!waits && (job.freedBy === null || !worthAnnouncing(job, now))) return;
-  const next: Job = waits
+  const isOccupied = outcome === 'occupied';
+  if (!isOccupied && (job.isNew || !worthAnnouncing(job, now))) return;
+  const next: Job = isOccupied
     ? { ...job, dueAt: now + RECHECK_OCCUPIED_AFTER }
     : { ...job, kind: 'announce_time' };
   await transact(work, async (attempt) => attempt.put('jobs', next));

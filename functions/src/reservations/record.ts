@@ -10,15 +10,18 @@ import {
   spanOf,
   withOverstay,
 } from '@domain/booking/lifecycle';
-import type { Membership } from '@domain/model/people';
+import type { FreedInterval, Membership } from '@domain/model/people';
 import type { Reservation } from '@domain/model/reservations';
-import { byStart, clip, subtract, type Interval } from '@domain/time/intervals';
-import { DAY, floorToSlot, nextBoundary, type Instant } from '@domain/time/units';
+import { byStart, clip, subtract } from '@domain/time/intervals';
+import { DAY, floorToSlot, nextBoundary } from '@domain/time/units';
 import { daysTouched } from '@domain/time/zone';
 
 import type { Ledger } from './ledger';
 import { leaveJob } from '../engine/work';
 import { digest } from '../store/ids';
+
+/** Bounds the membership's size, however often its member books and cancels. */
+const MAX_FREED_INTERVALS = 50;
 
 /** A new reservation at the ledger's placement. */
 export function draft(ledger: Ledger, source: Reservation['source']): Reservation {
@@ -64,6 +67,20 @@ function recordOccupancy(ledger: Ledger, next: Reservation | null): void {
   }
 }
 
+/** The time, from the running cell on, that `stored` holds and `next` does not. */
+function getFreedIntervals(
+  { attempt: { now }, stored }: Ledger,
+  next: Reservation | null,
+): FreedInterval[] {
+  if (!stored || !isLive(stored)) return [];
+  const kept = next && isLive(next) ? [next] : [];
+  // An overstay holds the charger up to `now`.
+  const isLateCheckOut = kept.length === 0 && stored.status === 'active' && now >= stored.end;
+  const { chargerId, start } = stored;
+  const held = { chargerId, start, end: isLateCheckOut ? nextBoundary(now) : stored.end };
+  return clip(subtract([held], kept), { start: floorToSlot(now), end: Infinity });
+}
+
 function recordHolds(ledger: Ledger, next: Reservation | null, changes: Partial<Membership>): void {
   const { attempt, membership, placement } = ledger;
   if (!membership) return;
@@ -74,33 +91,26 @@ function recordHolds(ledger: Ledger, next: Reservation | null, changes: Partial<
       (hold) => isLive(hold) || (hold.status === 'completed' && hold.start > attempt.now - 2 * DAY),
     )
     .sort(byStart);
-  const changed = { ...membership, ...changes, holds };
+  const freedIntervals = (membership.freedIntervals ?? [])
+    .filter(({ end }) => end > attempt.now)
+    .concat(getFreedIntervals(ledger, next))
+    .slice(-MAX_FREED_INTERVALS);
+  const changed = { ...membership, ...changes, holds, freedIntervals };
   if (!isDeepStrictEqual(changed, membership)) attempt.put('memberships', changed);
-}
-
-function freedTime(stored: Reservation, kept: Interval[], now: Instant): Interval[] {
-  // A driver who overstays holds the charger up to this moment.
-  const leavesLate = kept.length === 0 && stored.status === 'active' && now >= stored.end;
-  const held = { start: stored.start, end: leavesLate ? nextBoundary(now) : stored.end };
-  return clip(subtract([held], kept), { start: floorToSlot(now), end: Infinity });
 }
 
 /** The job that offers a reservation's time once it has ended. */
 export const releaseJobId = (reservationId: string): string => digest('offer_time', reservationId);
 
-function markFreedTime({ attempt, stored, charger }: Ledger, next: Reservation | null): void {
-  // A charger that someone had to move off is broken or occupied, so it is offered to nobody.
-  if (!stored || !isLive(stored) || charger.id !== stored.chargerId || !inService(charger)) return;
-  const kept = next && isLive(next) ? [next] : [];
-  const freed = {
-    condoId: stored.condoId,
-    chargerId: stored.chargerId,
-    freedAt: Math.min(attempt.now, lapsesAt(stored)),
-    freedBy: digest(stored.userId),
-  };
-  for (const time of freedTime(stored, kept, attempt.now)) {
-    const id = kept.length === 0 ? releaseJobId(stored.id) : undefined;
-    leaveJob(attempt, { kind: 'offer_time', ...freed, ...time }, id);
+function markFreedTime(ledger: Ledger, next: Reservation | null): void {
+  const { attempt, stored, charger } = ledger;
+  // A charger that a reservation was moved off is broken or occupied, so it is not offered.
+  if (!stored || charger.id !== stored.chargerId || !inService(charger)) return;
+  const freedAt = Math.min(attempt.now, lapsesAt(stored));
+  const jobId = next && isLive(next) ? undefined : releaseJobId(stored.id);
+  for (const interval of getFreedIntervals(ledger, next)) {
+    const freedTime = { ...interval, condoId: stored.condoId, freedAt, isNew: false };
+    leaveJob(attempt, { kind: 'offer_time', ...freedTime }, jobId);
   }
 }
 

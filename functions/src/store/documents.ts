@@ -8,8 +8,8 @@ export interface FreedTime extends Interval {
   condoId: string;
   chargerId: string;
   freedAt: Instant;
-  /** A hash of the uid of the member who gave it up. Null for time that is new. */
-  freedBy: string | null;
+  /** True for the time of an added or reopened charger, which is offered but not announced. */
+  isNew: boolean;
 }
 
 /** Work that a transaction leaves behind, so that it is finished even if its call dies. */
