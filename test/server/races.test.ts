@@ -1,7 +1,7 @@
 import { book } from '../../dev/sandbox/Condo';
 import { sweep } from '../../functions/src/engine/sweep';
 import { at, justBefore } from '../support/time';
-import { interruptedBy } from './support/faults';
+import { interleaveCalls, interruptedBy } from './support/faults';
 import { outcome, outcomes, scenario } from './support/scenario';
 
 scenario(
@@ -82,13 +82,11 @@ for (const [callable, subject] of [
 ]) {
   scenario(`a booking in flight does not outlive a deactivation by ${callable}`, async (world) => {
     const { sandbox, helena, ana, c1, all } = world;
-    let deactivation;
-    // It has to wait for the booking's lock, so it is started here and awaited afterwards.
-    const slow = interruptedBy(() => {
-      deactivation = helena.call(callable, { ...world[subject], active: false });
-    }, sandbox.server);
-    await book(sandbox.as(ana.token, slow), c1, at('18:00'));
-    await deactivation;
+    await interleaveCalls(sandbox.server, {
+      action: (server) => book(sandbox.as(ana.token, server), c1, at('18:00')),
+      rival: (server) =>
+        sandbox.as(helena.token, server).call(callable, { ...world[subject], active: false }),
+    });
     expect(await all('reservations')).toMatchObject([
       { status: 'cancelled', endedBy: 'deactivation' },
     ]);
@@ -139,5 +137,36 @@ scenario(
     await helena.call('setRole', { ...about(ana), role: 'admin' });
     const leaving = [helena, ana].map((admin) => admin.call('leaveCondominium', { condoId }));
     expect(await outcomes(leaving)).toEqual(['last_admin', 'ok']);
+  },
+);
+
+const RESERVATION_SETUPS = {
+  cancelReservation: ({ ana, c1 }) => book(ana, c1, at('18:00')),
+  endReservation: ({ ana, c1, plugIn }) => plugIn(ana, c1, '10:00'),
+  excuseNoShow: ({ ana, c1, miss }) => miss(ana, c1, '10:00'),
+};
+
+for (const [callable, setUpReservation] of Object.entries(RESERVATION_SETUPS)) {
+  scenario(`${callable} in flight does not commit after its caller’s demotion`, async (world) => {
+    const { sandbox, helena, bruno, about } = world;
+    await helena.call('setRole', { ...about(bruno), role: 'admin' });
+    const request = { ...(await setUpReservation(world)), reason: 'Works' };
+    const firstToCommit = await interleaveCalls(sandbox.server, {
+      action: (server) => sandbox.as(bruno.token, server).call(callable, request),
+      rival: (server) =>
+        sandbox.as(helena.token, server).call('setRole', { ...about(bruno), role: 'member' }),
+    });
+    expect(firstToCommit).toBe('action');
+  });
+}
+
+scenario(
+  'a change of the rules in flight is refused after its caller’s demotion',
+  async ({ sandbox, helena, bruno, condoId, about }) => {
+    await helena.call('setRole', { ...about(bruno), role: 'admin' });
+    const demoteCaller = () => helena.call('setRole', { ...about(bruno), role: 'member' });
+    const caller = sandbox.as(bruno.token, interruptedBy(demoteCaller, sandbox.server));
+    const update = caller.call('updateRules', { condoId, rules: { blockDays: 1 } });
+    expect(await outcome(update)).toBe('not_admin');
   },
 );

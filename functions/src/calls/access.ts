@@ -21,31 +21,54 @@ const ownMembership = (call: Call, condoId: string) =>
 const asMember = (membership: Membership | null): Membership =>
   membership?.status === 'approved' ? membership : refuse({ reason: 'not_member' });
 
-function refuseUnlessAdmin(membership: Membership | null): void {
-  if (!isAdmin(asMember(membership))) refuse({ reason: 'not_admin' });
-}
+const requireAdminRole = (membership: Membership): Membership =>
+  isAdmin(membership) ? membership : refuse({ reason: 'not_admin' });
 
 export async function requireMember(call: Call, condoId: string): Promise<Membership> {
   const [membership] = await call.store.get(ownMembership(call, condoId));
   return asMember(membership);
 }
 
-export async function requireAdmin(call: Call, condoId: string): Promise<void> {
-  refuseUnlessAdmin(await requireMember(call, condoId));
+/** The condominium that an administrator acts on, and the member if the action concerns one. */
+interface AdminTarget {
+  condoId: string;
+  userId?: string;
 }
 
-/** A transaction that commits only while the condominium exists and the caller administers it. */
-export function administer<T>(
+/**
+ * Refuses unless the caller is an administrator, and makes the commit depend on that role. An
+ * action on another member locks the caller's membership, so that many can run concurrently. Any
+ * other action may write documents that a rival has locked, so it takes no lock, which could
+ * deadlock, and writes the membership back instead.
+ */
+export async function requireAdmin(
   call: Call,
-  condoId: string,
+  attempt: Attempt,
+  { condoId, userId = call.caller.id }: AdminTarget,
+): Promise<void> {
+  const key = ownMembership(call, condoId);
+  const targetsOtherMember = userId !== call.caller.id;
+  const [stored] = await (targetsOtherMember ? attempt.lock(key) : attempt.watch(key));
+  const membership = requireAdminRole(asMember(stored));
+  if (!targetsOtherMember) attempt.put('memberships', membership);
+}
+
+/** For callables that only read. Whatever writes uses `requireAdmin`. */
+export async function requireAdminReader(call: Call, condoId: string): Promise<void> {
+  requireAdminRole(await requireMember(call, condoId));
+}
+
+/** Runs a transaction that commits only while the caller administers the target's condominium. */
+export function runAdminTransaction<T>(
+  call: Call,
+  target: AdminTarget,
   decide: (attempt: Attempt, condo: Condominium) => Promise<T>,
 ): Promise<T> {
   return transact(call, async (attempt) => {
-    const [condo, own] = await attempt.lock(
-      ['condominiums', condoId],
-      ownMembership(call, condoId),
-    );
-    refuseUnlessAdmin(own);
+    const [[condo]] = await Promise.all([
+      attempt.watch(['condominiums', target.condoId]),
+      requireAdmin(call, attempt, target),
+    ]);
     return decide(attempt, condo ?? refuse({ reason: 'not_found' }));
   });
 }

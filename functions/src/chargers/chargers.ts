@@ -3,7 +3,7 @@ import type { Charger } from '@domain/model/building';
 import { CHARGER_CODE_LENGTH } from '@domain/text/codes';
 
 import { changeOf, offerNewTime, refuseIfForeign } from './service';
-import { administer } from '../calls/access';
+import { runAdminTransaction } from '../calls/access';
 import type { Call, Handler } from '../calls/handler';
 import { leaveJob } from '../engine/work';
 import { logActivity } from '../oversight/activity';
@@ -57,14 +57,14 @@ async function putCharger(call: Call, attempt: Attempt, fields: ChargerFields): 
 }
 
 export const saveCharger: Handler<'saveCharger'> = (call, { chargerId: id, ...fields }) =>
-  administer(call, fields.condoId, async (attempt) => {
+  runAdminTransaction(call, fields, async (attempt) => {
     await putCharger(call, attempt, { id, ...fields });
     const [code] = await attempt.watch(['chargerCodes', id]);
     return { shortCode: code?.shortCode ?? (await codeIssuer(attempt, fields.condoId))(id) };
   });
 
 export const addChargers: Handler<'addChargers'> = (call, { chargers, ...shared }) =>
-  administer(call, shared.condoId, async (attempt) => {
+  runAdminTransaction(call, shared, async (attempt) => {
     const issueCode = await codeIssuer(attempt, shared.condoId);
     const keys = chargers.map(({ chargerId }) => ['chargers', chargerId] as const);
     const existing = await attempt.watch(...keys);
@@ -78,7 +78,7 @@ export const addChargers: Handler<'addChargers'> = (call, { chargers, ...shared 
   });
 
 export const replaceChargerCode: Handler<'replaceChargerCode'> = (call, { condoId, chargerId }) =>
-  administer(call, condoId, async (attempt) => {
+  runAdminTransaction(call, { condoId }, async (attempt) => {
     const { label } = await ownCharger(attempt, condoId, chargerId);
     const issueCode = await codeIssuer(attempt, condoId);
     logActivity(call, attempt, { condoId, action: 'charger_code_replaced', label });

@@ -4,14 +4,14 @@ import { DAY } from '@domain/time/units';
 
 import { ownCharger } from './chargers';
 import { offerNewTime } from './service';
-import { administer } from '../calls/access';
+import { runAdminTransaction } from '../calls/access';
 import type { Handler } from '../calls/handler';
 import { leaveJob } from '../engine/work';
 import { logActivity } from '../oversight/activity';
 import { refuse } from '../refuse';
 
 export const closeCharger: Handler<'closeCharger'> = (call, request) =>
-  administer(call, request.condoId, async (attempt) => {
+  runAdminTransaction(call, request, async (attempt) => {
     const { condoId, chargerId, closureId: id, start, end, reason } = request;
     if (end <= start) refuse({ reason: 'window_reversed' });
     if (end <= attempt.now) refuse({ reason: 'window_passed' });
@@ -28,7 +28,7 @@ export const closeCharger: Handler<'closeCharger'> = (call, request) =>
   });
 
 export const reopenCharger: Handler<'reopenCharger'> = (call, { condoId, chargerId, closureId }) =>
-  administer(call, condoId, async (attempt) => {
+  runAdminTransaction(call, { condoId }, async (attempt) => {
     const charger = await ownCharger(attempt, condoId, chargerId);
     const closure = charger.closures.find(({ id }) => id === closureId);
     if (!closure) return;

@@ -1,6 +1,6 @@
 import { LIMITS } from '@domain/contract/fields';
 
-import { administer } from '../calls/access';
+import { runAdminTransaction } from '../calls/access';
 import type { Handler } from '../calls/handler';
 import { leaveJob } from '../engine/work';
 import { logActivity } from '../oversight/activity';
@@ -9,7 +9,7 @@ import { changeOf, offerNewTime, refuseIfForeign } from './service';
 import { having } from '../store/queries';
 
 export const saveStation: Handler<'saveStation'> = (call, { stationId: id, ...station }) =>
-  administer(call, station.condoId, async (attempt) => {
+  runAdminTransaction(call, station, async (attempt) => {
     const { condoId } = station;
     const [before] = await attempt.watch(['stations', id]);
     refuseIfForeign(before, condoId);

@@ -3,7 +3,7 @@ import type { Condominium } from '@domain/model/building';
 import { DEFAULT_RULES } from '@domain/rules/presets';
 import { SLOT_MINUTES } from '@domain/time/units';
 
-import { administer, requireAdmin } from '../calls/access';
+import { requireAdmin, runAdminTransaction } from '../calls/access';
 import type { Handler } from '../calls/handler';
 import { leaveJob, transact } from '../engine/work';
 import { issueInviteCode, newMembership } from '../members/joining';
@@ -21,7 +21,7 @@ export const registerCondominium: Handler<'registerCondominium'> = (call, reques
     );
     if (!founder) refuse({ reason: 'no_profile' });
     if (earlier) {
-      await requireAdmin(call, condoId);
+      await requireAdmin(call, attempt, { condoId });
       const [code] = await attempt.watchAll(having('inviteCodes', 'condoId', condoId));
       return { condoId, inviteCode: code?.id ?? refuse({ reason: 'not_found' }) };
     }
@@ -55,7 +55,7 @@ export const registerCondominium: Handler<'registerCondominium'> = (call, reques
   });
 
 export const closeCondominium: Handler<'closeCondominium'> = (call, { condoId }) =>
-  administer(call, condoId, async (attempt) => {
+  runAdminTransaction(call, { condoId }, async (attempt) => {
     const [own, another] = await attempt.watchAll(twoMembers(condoId));
     if (another) refuse({ reason: 'others_remain' });
     if (own) attempt.remove('memberships', own.id);

@@ -1,4 +1,4 @@
-import { administer } from '../calls/access';
+import { runAdminTransaction } from '../calls/access';
 import type { Handler } from '../calls/handler';
 import { leaveJob } from '../engine/work';
 import { logActivity } from '../oversight/activity';
@@ -6,7 +6,7 @@ import { refuse } from '../refuse';
 import { having } from '../store/queries';
 
 export const updateCondominium: Handler<'updateCondominium'> = (call, { condoId, ...details }) =>
-  administer(call, condoId, async (attempt, condo) => {
+  runAdminTransaction(call, { condoId }, async (attempt, condo) => {
     if (details.timeZone !== condo.timeZone) {
       // Occupancy and the daily limit are kept by local day.
       const anyReservation = { ...having('reservations', 'condoId', condoId), limit: 1 };
@@ -21,13 +21,13 @@ export const updateCondominium: Handler<'updateCondominium'> = (call, { condoId,
   });
 
 export const setEnergyPrice: Handler<'setEnergyPrice'> = (call, { condoId, ...price }) =>
-  administer(call, condoId, async (attempt, condo) => {
+  runAdminTransaction(call, { condoId }, async (attempt, condo) => {
     attempt.put('condominiums', { ...condo, ...price });
     logActivity(call, attempt, { condoId, action: 'price_changed' });
   });
 
 export const updateRules: Handler<'updateRules'> = (call, { condoId, rules: changes }) =>
-  administer(call, condoId, async (attempt) => {
+  runAdminTransaction(call, { condoId }, async (attempt) => {
     const [rules] = await attempt.watch(['rules', condoId]);
     if (!rules) refuse({ reason: 'not_found' });
     attempt.put('rules', { ...rules, ...changes, reviewedAt: attempt.now });

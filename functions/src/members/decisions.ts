@@ -3,7 +3,7 @@ import { memberKey } from '@domain/model/collections';
 import { ASK_AGAIN_AFTER, type Membership } from '@domain/model/people';
 
 import { membershipOf } from './roster';
-import { administer } from '../calls/access';
+import { runAdminTransaction } from '../calls/access';
 import type { Call, Handler } from '../calls/handler';
 import { notify } from '../notices/write';
 import { logActivity } from '../oversight/activity';
@@ -25,7 +25,7 @@ function decide(
 }
 
 export const decideMembership: Handler<'decideMembership'> = (call, request) =>
-  administer(call, request.condoId, async (attempt, condo) => {
+  runAdminTransaction(call, request, async (attempt, condo) => {
     const status = request.decision === 'approve' ? 'approved' : 'rejected';
     const membership = await membershipOf(attempt, condo.id, request.userId);
     if (membership.status === status) return;
@@ -35,7 +35,7 @@ export const decideMembership: Handler<'decideMembership'> = (call, request) =>
 
 /** Passes over requests that were withdrawn or decided meanwhile. */
 export const approveMembers: Handler<'approveMembers'> = (call, { condoId, userIds }) =>
-  administer(call, condoId, async (attempt, condo) => {
+  runAdminTransaction(call, { condoId }, async (attempt, condo) => {
     const keys = [...new Set(userIds)].map(
       (id) => ['memberships', memberKey(condoId, id)] as const,
     );

@@ -6,7 +6,7 @@ import type { Instant } from '@domain/time/units';
 
 import { sharedProfile } from '../accounts/profile';
 import { guess } from '../accounts/throttle';
-import { administer } from '../calls/access';
+import { runAdminTransaction } from '../calls/access';
 import type { Handler } from '../calls/handler';
 import { transact } from '../engine/work';
 import { notifyAdmins } from '../notices/write';
@@ -48,7 +48,7 @@ export async function issueInviteCode(attempt: Attempt, condoId: string): Promis
 }
 
 export const regenerateInviteCode: Handler<'regenerateInviteCode'> = (call, { condoId }) =>
-  administer(call, condoId, async (attempt) => {
+  runAdminTransaction(call, { condoId }, async (attempt) => {
     for (const old of await attempt.watchAll(having('inviteCodes', 'condoId', condoId))) {
       attempt.remove('inviteCodes', old.id);
     }

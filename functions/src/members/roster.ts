@@ -2,7 +2,7 @@ import { memberKey } from '@domain/model/collections';
 import { ASK_AGAIN_AFTER, type Membership } from '@domain/model/people';
 import type { Instant } from '@domain/time/units';
 
-import { administer, isAdmin } from '../calls/access';
+import { isAdmin, runAdminTransaction } from '../calls/access';
 import type { Handler } from '../calls/handler';
 import { leaveJob, transact } from '../engine/work';
 import { notify } from '../notices/write';
@@ -35,7 +35,7 @@ export async function endMembership(
 }
 
 export const removeMember: Handler<'removeMember'> = (call, { condoId, userId }) =>
-  administer(call, condoId, async (attempt, condo) => {
+  runAdminTransaction(call, { condoId, userId }, async (attempt, condo) => {
     const membership = await membershipOf(attempt, condoId, userId);
     if (membership.status === 'removed') return;
     if (membership.status !== 'approved') refuse({ reason: 'not_approved' });
@@ -57,7 +57,7 @@ export const leaveCondominium: Handler<'leaveCondominium'> = (call, { condoId })
   });
 
 export const setRole: Handler<'setRole'> = (call, { condoId, userId, role }) =>
-  administer(call, condoId, async (attempt, condo) => {
+  runAdminTransaction(call, { condoId, userId }, async (attempt, condo) => {
     const membership = await membershipOf(attempt, condoId, userId);
     if (membership.status !== 'approved') refuse({ reason: 'not_approved' });
     if (membership.role === role) return;
@@ -72,7 +72,7 @@ export const setRole: Handler<'setRole'> = (call, { condoId, userId, role }) =>
 
 /** Not the member's own to change, since the usage report splits the bill by unit. */
 export const setUnit: Handler<'setUnit'> = (call, { condoId, userId, unit }) =>
-  administer(call, condoId, async (attempt) => {
+  runAdminTransaction(call, { condoId, userId }, async (attempt) => {
     attempt.put('memberships', { ...(await membershipOf(attempt, condoId, userId)), unit });
     logActivity(call, attempt, { condoId, action: 'unit_changed', aboutUserId: userId });
   });

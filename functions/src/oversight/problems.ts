@@ -4,7 +4,7 @@ import type { ProblemKind } from '@domain/model/building';
 import { DELETED_USER } from '@domain/model/people';
 import type { Reservation } from '@domain/model/reservations';
 
-import { administer } from '../calls/access';
+import { runAdminTransaction } from '../calls/access';
 import type { Handler } from '../calls/handler';
 import { transact } from '../engine/work';
 import { noticeId, notify, notifyAdmins, type Draft } from '../notices/write';
@@ -64,7 +64,7 @@ export const reportProblem: Handler<'reportProblem'> = (call, { reservationId, k
 export const resolveProblem: Handler<'resolveProblem'> = async (call, request) => {
   const [found] = await call.store.get(['problems', request.problemId]);
   const { id, condoId, chargerId } = found ?? refuse({ reason: 'not_found' });
-  await administer(call, condoId, async (attempt, condo) => {
+  await runAdminTransaction(call, { condoId }, async (attempt, condo) => {
     const [problem, charger] = await attempt.watch(['problems', id], ['chargers', chargerId]);
     if (problem?.status !== 'open' || !charger) return;
     const { userId, reservationId: refId } = problem;

@@ -4,7 +4,7 @@ import { memberKey } from '@domain/model/collections';
 import type { Reservation } from '@domain/model/reservations';
 import type { Instant } from '@domain/time/units';
 
-import { administer, requireAdmin } from '../calls/access';
+import { requireAdmin, runAdminTransaction } from '../calls/access';
 import type { Call, Handler } from '../calls/handler';
 import { notify, notifyDriver, slotOf } from '../notices/write';
 import { refuse } from '../refuse';
@@ -14,21 +14,20 @@ import { transact } from '../engine/work';
 import { currentReservation, openLedger, type Ledger } from '../reservations/ledger';
 import { record } from '../reservations/record';
 
-async function remedy(
+const changeReservationAsAdmin = (
   call: Call,
   reservationId: string,
-  change: (ledger: Ledger, reservation: Reservation) => Promise<void> | void,
-): Promise<void> {
-  const [found] = await call.store.get(['reservations', reservationId]);
-  await requireAdmin(call, found?.condoId ?? refuse({ reason: 'not_found' }));
-  await transact(call, async (attempt) => {
+  applyChange: (ledger: Ledger, reservation: Reservation) => Promise<void> | void,
+): Promise<void> =>
+  transact(call, async (attempt) => {
+    const [stored] = await attempt.watch(['reservations', reservationId]);
+    await requireAdmin(call, attempt, stored ?? refuse({ reason: 'not_found' }));
     const reservation = await currentReservation(attempt, reservationId);
-    await change(await openLedger(attempt, reservation), reservation);
+    await applyChange(await openLedger(attempt, reservation), reservation);
   });
-}
 
 export const endReservation: Handler<'endReservation'> = (call, { reservationId }) =>
-  remedy(call, reservationId, (ledger, reservation) => {
+  changeReservationAsAdmin(call, reservationId, (ledger, reservation) => {
     if (reservation.status === 'completed') return;
     if (reservation.status !== 'active') refuse({ reason: 'not_active' });
     record(ledger, checkedOut(reservation, ledger.attempt.now, 'admin'));
@@ -50,7 +49,7 @@ function updateRunningBlock(ledger: Ledger, until: Instant | null): void {
 }
 
 export const excuseNoShow: Handler<'excuseNoShow'> = (call, { reservationId }) =>
-  remedy(call, reservationId, async (ledger, reservation) => {
+  changeReservationAsAdmin(call, reservationId, async (ledger, reservation) => {
     if (reservation.status !== 'no_show') refuse({ reason: 'not_a_no_show' });
     if (reservation.excused) return;
     const { attempt, membership, rules } = ledger;
@@ -70,7 +69,7 @@ export const excuseNoShow: Handler<'excuseNoShow'> = (call, { reservationId }) =
   });
 
 export const liftBlock: Handler<'liftBlock'> = (call, { condoId, userId }) =>
-  administer(call, condoId, async (attempt, condo) => {
+  runAdminTransaction(call, { condoId, userId }, async (attempt, condo) => {
     const id = memberKey(condoId, userId);
     const [block, membership] = await attempt.watch(['blocks', id], ['memberships', id]);
     if (!membership) refuse({ reason: 'not_found' });

@@ -6,14 +6,14 @@ import { sumUsage } from '@domain/reports/usage';
 import { DAY } from '@domain/time/units';
 import { monthInterval } from '@domain/time/zone';
 
-import { requireAdmin } from '../calls/access';
+import { requireAdminReader } from '../calls/access';
 import type { Call, Handler } from '../calls/handler';
 import { loadChargers, loadSetting } from '../condominiums/load';
 import { refuse } from '../refuse';
 import { expiredEntries, reservationsStarting } from '../store/queries';
 
 async function loadBuilding(call: Call, condoId: string) {
-  await requireAdmin(call, condoId);
+  await requireAdminReader(call, condoId);
   const [setting, chargers] = await Promise.all([
     loadSetting(call, condoId),
     loadChargers(call, condoId),

@@ -5,7 +5,7 @@ import { lasting } from '@domain/time/intervals';
 import { cancel } from './cancel';
 import { currentReservation, enforceRules, openLedger, ownReservation } from './ledger';
 import { draft, record } from './record';
-import { requireAdmin } from '../calls/access';
+import { isAdmin, requireAdmin } from '../calls/access';
 import type { Handler } from '../calls/handler';
 import { transact } from '../engine/work';
 import { logRemedy } from '../oversight/activity';
@@ -63,9 +63,9 @@ export const extendReservation: Handler<'extendReservation'> = (call, request) =
 
 export const cancelReservation: Handler<'cancelReservation'> = (call, { reservationId, reason }) =>
   transact(call, async (attempt) => {
-    const [found] = await attempt.watch(['reservations', reservationId]);
-    const isOwn = found?.userId === call.caller.id;
-    if (found && !isOwn) await requireAdmin(call, found.condoId);
+    const [stored] = await attempt.watch(['reservations', reservationId]);
+    const isOwn = stored?.userId === call.caller.id;
+    if (stored && !isOwn) await requireAdmin(call, attempt, stored);
 
     const reservation = await currentReservation(attempt, reservationId);
     if (reservation.status === 'cancelled') return;
@@ -75,7 +75,8 @@ export const cancelReservation: Handler<'cancelReservation'> = (call, { reservat
     const ledger = await openLedger(attempt, reservation);
     const isInTime = reservation.provisional || attempt.now < reservation.start;
     if (isOwn && isInTime) return cancel(ledger, 'member', reason);
-    if (isOwn && ledger.membership?.role !== 'admin') refuse({ reason: 'already_started' });
+    // The commit writes this membership, so it fails if the role changes meanwhile.
+    if (isOwn && !isAdmin(ledger.membership)) refuse({ reason: 'already_started' });
     if (reason === null) refuse({ reason: 'field_required', field: 'reason' });
     await cancel(ledger, 'admin', reason);
     logRemedy(call, ledger, 'reservation_cancelled', reason);
