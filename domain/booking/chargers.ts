@@ -1,7 +1,12 @@
 import type { Charger, Connector, SitedCharger, Station } from '../model/building';
 import { compareLabels } from '../text/labels';
 
-export const inService = (charger: SitedCharger): boolean =>
+/** A charger with the only station field that the booking checks read. */
+export interface ChargerState extends Charger {
+  station: Pick<Station, 'active'>;
+}
+
+export const inService = (charger: ChargerState): boolean =>
   charger.active && charger.station.active;
 
 /** A null wish takes any connector. */

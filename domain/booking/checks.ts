@@ -1,6 +1,6 @@
 // The booking rules, one named check each. The server's transaction and the app's sheets run these.
 import { horizon, openHours, startsInTime, withinDaytimeCap, type Setting } from './availability';
-import { inService } from './chargers';
+import { inService, type ChargerState } from './chargers';
 import { checkInOpensAt, dueStatus, stillLive } from './lifecycle';
 import type { Refusal } from '../contract/refusals';
 import type { SitedCharger } from '../model/building';
@@ -16,10 +16,15 @@ export interface Standing extends Setting {
   blockedUntil: Instant | null;
 }
 
-export interface Situation extends Standing {
-  charger: SitedCharger;
+/** Everything that the checks read. */
+export interface CheckContext extends Standing {
+  charger: ChargerState;
   /** The charger's reservations on every day that the slot touches. */
   spans: readonly Span[];
+}
+
+export interface Situation extends CheckContext {
+  charger: SitedCharger;
 }
 
 type Check<Facts> = (facts: Facts, slot: Interval) => Refusal | null;
@@ -40,7 +45,7 @@ const isMember = ({ membership }: Standing): Refusal | null =>
 export const notBlocked = ({ blockedUntil, now }: Standing): Refusal | null =>
   blockedUntil !== null && now < blockedUntil ? { reason: 'blocked', at: blockedUntil } : null;
 
-const chargerInService: Check<Situation> = ({ charger }) =>
+const chargerInService: Check<CheckContext> = ({ charger }) =>
   inService(charger) ? null : { reason: 'charger_inactive', label: charger.label };
 
 export const withinMaxDuration: Check<Setting> = ({ rules }, slot) =>
@@ -74,7 +79,7 @@ export const withinOpenHours: Check<Setting> = (setting, slot) =>
     ? null
     : { reason: 'outside_hours', from: setting.rules.openFrom, to: setting.rules.openTo };
 
-const notClosed: Check<Situation> = ({ charger, now }, slot) => {
+const notClosed: Check<CheckContext> = ({ charger, now }, slot) => {
   const closure = charger.closures.find((each) => each.end > now && overlaps(each, slot));
   return closure ? { reason: 'charger_closed', label: closure.reason, at: closure.end } : null;
 };
@@ -89,7 +94,7 @@ export const withinUpcomingLimit = (standing: Standing): Refusal | null =>
     ? null
     : { reason: 'upcoming_limit', limit: standing.rules.maxActiveFuturePerUser };
 
-const noOverlap: Check<Situation> = ({ spans, now }, slot) =>
+const noOverlap: Check<CheckContext> = ({ spans, now }, slot) =>
   stillLive(spans, now).some((span) => overlaps(span, slot)) ? { reason: 'overlap' } : null;
 
 const ACCESS = [isMember, notBlocked, chargerInService];
@@ -115,18 +120,18 @@ const CHECKS = {
   checkIn: [isMember, chargerInService],
   shorten: [isMember],
   amend: [isMember],
-} satisfies Record<string, Check<Situation>[]>;
+} satisfies Record<string, Check<CheckContext>[]>;
 
 export type Purpose = keyof typeof CHECKS;
 
-/** The first rule that the slot breaks, or null if it can be had. */
+/** The first rule that the slot breaks, or null if it passes every check. */
 export function findBreach(
-  situation: Situation,
+  context: CheckContext,
   slot: Interval,
   purpose: Purpose = 'book',
 ): Refusal | null {
   for (const check of CHECKS[purpose]) {
-    const breach = check(situation, slot);
+    const breach = check(context, slot);
     if (breach) return breach;
   }
   return null;
@@ -137,11 +142,11 @@ export const purposeOfEdit = (before: Interval, after: Interval): Purpose =>
   after.start === before.start && after.end <= before.end ? 'shorten' : 'book';
 
 /** A reservation that is being changed does not count against itself. */
-export function leavingOut(situation: Situation, reservationId: string): Situation {
+export function leavingOut<C extends CheckContext>(context: C, reservationId: string): C {
   const isOther = (span: Span) => span.reservationId !== reservationId;
-  const { membership, spans } = situation;
+  const { membership, spans } = context;
   return {
-    ...situation,
+    ...context,
     spans: spans.filter(isOther),
     membership: { ...membership, holds: membership.holds.filter(isOther) },
   };

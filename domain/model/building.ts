@@ -12,6 +12,8 @@ export interface Condominium {
   /** Splits the bill in the usage report. No money moves. */
   pricePerKwh: number | null;
   currency: string | null;
+  /** Mirrors the stations' `active`, so that a booking takes all its locks in one read. */
+  inactiveStationIds: string[];
   createdBy: string;
   createdAt: Instant;
 }

@@ -1,7 +1,8 @@
 import { book } from '../../dev/sandbox/Condo';
 import { sweep } from '../../functions/src/engine/sweep';
 import { at, justBefore } from '../support/time';
-import { interleaveCalls, interruptedBy } from './support/faults';
+import { interruptedBy } from './support/faults';
+import { interleaveCalls } from './support/locks';
 import { outcome, outcomes, scenario } from './support/scenario';
 
 scenario(
@@ -168,5 +169,15 @@ scenario(
     const caller = sandbox.as(bruno.token, interruptedBy(demoteCaller, sandbox.server));
     const update = caller.call('updateRules', { condoId, rules: { blockDays: 1 } });
     expect(await outcome(update)).toBe('not_admin');
+  },
+);
+
+scenario(
+  'a charger that is added during its station’s deactivation has its bookings cancelled too',
+  async ({ sandbox, condo, station, helena, ana, all }) => {
+    const addAndBook = async () => book(ana, await condo.addCharger(station, 'C3'), at('18:00'));
+    const admin = sandbox.as(helena.token, interruptedBy(addAndBook, sandbox.server));
+    await admin.call('saveStation', { ...station, active: false });
+    expect(await all('reservations')).toMatchObject([{ status: 'cancelled' }]);
   },
 );

@@ -1,6 +1,6 @@
 import { isCurrentSession } from '../calls/access';
 import type { Handler, Visit } from '../calls/handler';
-import { endMembership } from '../members/roster';
+import { endMembership, requireAnotherAdmin } from '../members/roster';
 import { refuse } from '../refuse';
 import { eraseAccount } from './erase';
 import { erasureJobId } from './profile';
@@ -12,12 +12,13 @@ import { having } from '../store/queries';
 export const deleteAccount: Handler<'deleteAccount', Visit> = async (visit) => {
   const token = visit.token ?? refuse({ reason: 'signed_out' });
   const userId = token.uid;
-  // One commit shuts every door, or none if a condominium would lose its last administrator.
+  // One commit revokes all access, or none if a condominium would lose its last administrator.
   await transact(visit, async (attempt) => {
-    const [user] = await attempt.lock(['users', userId]);
+    const [user] = await attempt.watch(['users', userId]);
     if (user && !isCurrentSession(token, user)) refuse({ reason: 'signed_out' });
     for (const membership of await attempt.watchAll(having('memberships', 'userId', userId))) {
-      await endMembership(attempt, membership, null);
+      await requireAnotherAdmin(attempt, membership);
+      endMembership(attempt, membership, null);
     }
     if (user) attempt.remove('emailCodes', keyedDigest(visit.hashKey, user.email));
     attempt.remove('users', userId);

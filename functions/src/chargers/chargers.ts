@@ -2,8 +2,7 @@ import { LIMITS } from '@domain/contract/fields';
 import type { Charger } from '@domain/model/building';
 import { CHARGER_CODE_LENGTH } from '@domain/text/codes';
 
-import { changeOf, offerNewTime, refuseIfForeign } from './service';
-import { runAdminTransaction } from '../calls/access';
+import { changeOf, offerNewTime, refuseIfForeign, runEquipmentTransaction } from './service';
 import type { Call, Handler } from '../calls/handler';
 import { leaveJob } from '../engine/work';
 import { logActivity } from '../oversight/activity';
@@ -19,18 +18,18 @@ export async function ownCharger(attempt: Attempt, condoId: string, id: string):
   return charger?.condoId === condoId ? charger : refuse({ reason: 'not_found' });
 }
 
-/** Gives a function that hands a charger a code that no other one in the condominium has. */
-async function codeIssuer(attempt: Attempt, condoId: string) {
-  const codes = await attempt.lockAll(having('chargerCodes', 'condoId', condoId));
+/** Returns a function that assigns a charger a code that is unique in the condominium. */
+async function createCodeIssuer(attempt: Attempt, condoId: string) {
+  const codes = await attempt.watchAll(having('chargerCodes', 'condoId', condoId));
   const chargerIds = new Set(codes.map(({ id }) => id));
-  const used = new Set(codes.map(({ shortCode }) => shortCode));
-  return function issue(id: string): string {
+  const usedCodes = new Set(codes.map(({ shortCode }) => shortCode));
+  return function issueCode(id: string): string {
     if (chargerIds.add(id).size > LIMITS.chargers) {
       refuse({ reason: 'too_many_chargers', limit: LIMITS.chargers });
     }
     const shortCode = randomCode(CHARGER_CODE_LENGTH);
-    if (used.has(shortCode)) return issue(id);
-    used.add(shortCode);
+    if (usedCodes.has(shortCode)) return issueCode(id);
+    usedCodes.add(shortCode);
     attempt.put('chargerCodes', { id, condoId, shortCode });
     return shortCode;
   };
@@ -38,12 +37,9 @@ async function codeIssuer(attempt: Attempt, condoId: string) {
 
 async function putCharger(call: Call, attempt: Attempt, fields: ChargerFields): Promise<void> {
   const { id, condoId, stationId, label } = fields;
-  const [before] = await attempt.watch(['chargers', id]);
+  const [before, station] = await attempt.watch(['chargers', id], ['stations', stationId]);
   refuseIfForeign(before, condoId);
-  const [station, oldStation] = await attempt.lock(
-    ['stations', stationId],
-    ['stations', before?.stationId ?? stationId],
-  );
+  const [oldStation] = await attempt.watch(['stations', before?.stationId ?? stationId]);
   if (station?.condoId !== condoId) refuse({ reason: 'not_found', field: 'stationId' });
 
   attempt.put('chargers', { ...fields, closures: before?.closures ?? [] });
@@ -57,15 +53,15 @@ async function putCharger(call: Call, attempt: Attempt, fields: ChargerFields): 
 }
 
 export const saveCharger: Handler<'saveCharger'> = (call, { chargerId: id, ...fields }) =>
-  runAdminTransaction(call, fields, async (attempt) => {
+  runEquipmentTransaction(call, fields.condoId, async (attempt) => {
     await putCharger(call, attempt, { id, ...fields });
     const [code] = await attempt.watch(['chargerCodes', id]);
-    return { shortCode: code?.shortCode ?? (await codeIssuer(attempt, fields.condoId))(id) };
+    return { shortCode: code?.shortCode ?? (await createCodeIssuer(attempt, fields.condoId))(id) };
   });
 
 export const addChargers: Handler<'addChargers'> = (call, { chargers, ...shared }) =>
-  runAdminTransaction(call, shared, async (attempt) => {
-    const issueCode = await codeIssuer(attempt, shared.condoId);
+  runEquipmentTransaction(call, shared.condoId, async (attempt) => {
+    const issueCode = await createCodeIssuer(attempt, shared.condoId);
     const keys = chargers.map(({ chargerId }) => ['chargers', chargerId] as const);
     const existing = await attempt.watch(...keys);
     for (const [index, { chargerId: id, label }] of chargers.entries()) {
@@ -78,9 +74,9 @@ export const addChargers: Handler<'addChargers'> = (call, { chargers, ...shared 
   });
 
 export const replaceChargerCode: Handler<'replaceChargerCode'> = (call, { condoId, chargerId }) =>
-  runAdminTransaction(call, { condoId }, async (attempt) => {
+  runEquipmentTransaction(call, condoId, async (attempt) => {
     const { label } = await ownCharger(attempt, condoId, chargerId);
-    const issueCode = await codeIssuer(attempt, condoId);
+    const issueCode = await createCodeIssuer(attempt, condoId);
     logActivity(call, attempt, { condoId, action: 'charger_code_replaced', label });
     return { shortCode: issueCode(chargerId) };
   });

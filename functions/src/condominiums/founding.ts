@@ -38,6 +38,7 @@ export const registerCondominium: Handler<'registerCondominium'> = (call, reques
       ...details,
       pricePerKwh: null,
       currency: null,
+      inactiveStationIds: [],
       createdBy: founder.id,
       createdAt: attempt.now,
     };

@@ -16,21 +16,21 @@ export async function membershipOf(attempt: Attempt, condoId: string, userId: st
   return membership ?? refuse({ reason: 'not_found' });
 }
 
-async function requireAnotherAdmin(attempt: Attempt, leaving: Membership): Promise<void> {
+/** For a caller who gives up their own role. One who acts on another member stays an administrator. */
+export async function requireAnotherAdmin(attempt: Attempt, leaving: Membership): Promise<void> {
   if (!isAdmin(leaving)) return;
-  const all = await attempt.watchAll(admins(leaving.condoId));
-  const successor = all.find(({ id }) => id !== leaving.id);
+  const adminMemberships = await attempt.watchAll(admins(leaving.condoId));
+  const successor = adminMemberships.find(({ id }) => id !== leaving.id);
   if (!successor) refuse({ reason: 'last_admin', label: leaving.condoName });
   // Written back so that the commit fails if the successor is leaving at the same moment.
   attempt.put('memberships', successor);
 }
 
-export async function endMembership(
+export function endMembership(
   attempt: Attempt,
   membership: Membership,
   askAgainAt: Instant | null,
-): Promise<void> {
-  await requireAnotherAdmin(attempt, membership);
+): void {
   attempt.put('memberships', { ...membership, status: 'removed', role: 'member', askAgainAt });
 }
 
@@ -39,7 +39,8 @@ export const removeMember: Handler<'removeMember'> = (call, { condoId, userId })
     const membership = await membershipOf(attempt, condoId, userId);
     if (membership.status === 'removed') return;
     if (membership.status !== 'approved') refuse({ reason: 'not_approved' });
-    await endMembership(attempt, membership, attempt.now + ASK_AGAIN_AFTER);
+    if (userId === call.caller.id) await requireAnotherAdmin(attempt, membership);
+    endMembership(attempt, membership, attempt.now + ASK_AGAIN_AFTER);
     leaveJob(attempt, { kind: 'clear_member', condoId, userId });
     notify(attempt, condo, { userId, topic: 'removed', params: {}, occasion: attempt.now });
     logActivity(call, attempt, { condoId, action: 'member_removed', aboutUserId: userId });
@@ -52,7 +53,8 @@ export const leaveCondominium: Handler<'leaveCondominium'> = (call, { condoId })
     const [membership] = await attempt.watch(['memberships', memberKey(condoId, userId)]);
     if (!membership) refuse({ reason: 'not_member' });
     if (membership.status === 'removed' || membership.status === 'rejected') return;
-    await endMembership(attempt, membership, null);
+    await requireAnotherAdmin(attempt, membership);
+    endMembership(attempt, membership, null);
     leaveJob(attempt, { kind: 'clear_member', condoId, userId });
   });
 
@@ -61,9 +63,10 @@ export const setRole: Handler<'setRole'> = (call, { condoId, userId, role }) =>
     const membership = await membershipOf(attempt, condoId, userId);
     if (membership.status !== 'approved') refuse({ reason: 'not_approved' });
     if (membership.role === role) return;
-    await requireAnotherAdmin(attempt, membership);
     attempt.put('memberships', { ...membership, role });
-    if (userId !== call.caller.id) {
+    if (userId === call.caller.id) {
+      await requireAnotherAdmin(attempt, membership);
+    } else {
       notify(attempt, condo, { userId, topic: `made_${role}`, params: {}, occasion: attempt.now });
     }
     const action = role === 'admin' ? 'admin_appointed' : 'admin_stepped_down';

@@ -1,7 +1,8 @@
 import { spansIn } from '@domain/booking/availability';
-import { findBreach, leavingOut, type Purpose, type Situation } from '@domain/booking/checks';
+import type { ChargerState } from '@domain/booking/chargers';
+import { findBreach, leavingOut, type CheckContext, type Purpose } from '@domain/booking/checks';
 import { spanOf, withOverstay } from '@domain/booking/lifecycle';
-import type { Condominium, Rules, SitedCharger } from '@domain/model/building';
+import type { Condominium, Rules } from '@domain/model/building';
 import { memberKey, occupancyKey } from '@domain/model/collections';
 import type { Block, Membership } from '@domain/model/people';
 import type { Occupancy, Reservation } from '@domain/model/reservations';
@@ -23,7 +24,7 @@ export interface Ledger {
   placement: Placement;
   condo: Condominium;
   rules: Rules;
-  charger: SitedCharger;
+  charger: ChargerState;
   block: Block | null;
   /** Null for an outsider, and for the reservations of a deleted account. */
   membership: Membership | null;
@@ -56,11 +57,10 @@ export async function openLedger(
 ): Promise<Ledger> {
   const { id, condoId, userId, chargerId } = placement;
   const membershipKey = ['memberships', memberKey(condoId, userId)] as const;
-  const [condo, rules, charger, block] = await attempt.lock(
+  const [condo, rules, charger] = await attempt.lock(
     ['condominiums', condoId],
     ['rules', condoId],
     ['chargers', chargerId],
-    ['blocks', memberKey(condoId, userId)],
   );
   if (!condo || !rules || charger?.condoId !== condoId) {
     // An outsider does not learn which ids exist.
@@ -69,21 +69,21 @@ export async function openLedger(
   }
 
   const blanks = emptyDays(condo, [previous, placement]);
-  const [[station], [stored, membership, ...days]] = await Promise.all([
-    attempt.lock(['stations', charger.stationId]),
-    attempt.watch(
-      ['reservations', id],
-      membershipKey,
-      ...blanks.map((day) => ['occupancy', day.id] as const),
-    ),
-  ]);
+  // A block is only ever written with its membership, whose precondition therefore covers it.
+  const [stored, membership, block, ...days] = await attempt.watch(
+    ['reservations', id],
+    membershipKey,
+    ['blocks', memberKey(condoId, userId)],
+    ...blanks.map((day) => ['occupancy', day.id] as const),
+  );
+  const station = { active: !condo.inactiveStationIds.includes(charger.stationId) };
 
   return {
     attempt,
     placement,
     condo,
     rules,
-    charger: { ...charger, station: station ?? refuse({ reason: 'not_found' }) },
+    charger: { ...charger, station },
     block,
     membership,
     stored,
@@ -99,7 +99,7 @@ export function enforceRules(ledger: Ledger, purpose: Purpose): void {
   const { attempt, placement, condo, rules, charger, block } = ledger;
   const membership = ledger.membership ?? refuse({ reason: 'not_member' });
   const spans = spansIn(chargerDays(ledger));
-  const situation: Situation = {
+  const context: CheckContext = {
     now: attempt.now,
     timeZone: condo.timeZone,
     blockedUntil: block?.until ?? null,
@@ -108,7 +108,7 @@ export function enforceRules(ledger: Ledger, purpose: Purpose): void {
     charger,
     spans,
   };
-  refuseIf(findBreach(leavingOut(situation, placement.id), placement, purpose));
+  refuseIf(findBreach(leavingOut(context, placement.id), placement, purpose));
   // The checks look past what is overdue, but settling it may bring a block or a queue offer.
   const inTheWay = spans.filter((span) => overlaps(span, placement));
   settleFirst([...membership.holds, ...inTheWay], attempt.now);

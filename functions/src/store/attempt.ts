@@ -23,6 +23,7 @@ export class Attempt {
     readonly now: Instant,
   ) {}
 
+  /** Locks are shared, so two attempts that lock a document and then write it would deadlock. */
   lock<const Keys extends readonly Key[]>(...keys: Keys): Promise<Found<Keys>> {
     return this.read(this.transaction, keys);
   }

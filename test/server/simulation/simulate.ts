@@ -12,13 +12,12 @@ import { Sandbox } from '../../../dev/sandbox/Sandbox';
 import { sweep } from '../../../functions/src/engine/sweep';
 import { Crash, dyingAfter } from '../support/faults';
 import { assertConsistent, dump } from '../support/invariants';
+import { logLockUpgrades } from '../support/locks';
 
 const timeZone = 'Europe/Oslo';
 /** The clocks go back on the night after. */
 const FIRST_DAY = Date.parse('2027-10-30T08:00+02:00');
 const MOVES_AT_ONCE = 5;
-/** A sender that is down, and contention that ends in the refusal `busy`. */
-const EXPECTED_EVENTS = ['delivery_failed', 'retries_exhausted'];
 
 async function build(sandbox: Sandbox) {
   const condo = await Condo.register(await sandbox.signUp('Admin'), { timeZone });
@@ -49,6 +48,7 @@ const tolerate = (error) =>
 export async function simulate(seed: number, moveCount: number) {
   const die = dice(seed);
   const sandbox = new Sandbox(FIRST_DAY, `demo-${randomUUID()}`);
+  logLockUpgrades(sandbox.server);
   const building = await build(sandbox);
   const load = () => dump(sandbox, { except: ['notifications', 'activity', 'deviceTokens'] });
   const server = () =>
@@ -120,7 +120,7 @@ export async function simulate(seed: number, moveCount: number) {
         undefined,
       );
       assert.equal(
-        sandbox.errors.find(({ event }) => !EXPECTED_EVENTS.includes(event)),
+        sandbox.errors.find(({ event }) => event !== 'delivery_failed'),
         undefined,
       );
       before = after;

@@ -1,12 +1,10 @@
 // Faults come from wrappers around what the server is handed. The product knows nothing of them.
-import { GrpcStatus } from 'firebase-admin/firestore';
-
 import type { Server } from '../../../functions/src/server';
 import { Store } from '../../../functions/src/store/store';
 
 export class Crash extends Error {}
 
-function wrapTransactions(server: Server, wrap): Server {
+export function wrapTransactions(server: Server, wrap): Server {
   const { db } = server.store;
   const runTransaction = (decide, options) =>
     wrap(decide, (body) => db.runTransaction(body, options));
@@ -46,30 +44,4 @@ export function interruptedBy(interruption: () => unknown, server: Server): Serv
       return result;
     }),
   );
-}
-
-/** Calls `onTimeout` whenever a transaction is aborted because it waited too long for a lock. */
-export const observeLockTimeouts = (onTimeout: () => void, server: Server): Server =>
-  wrapTransactions(server, (decide, run) =>
-    run(decide).catch((error) => {
-      if (error.code === GrpcStatus.ABORTED) onTimeout();
-      throw error;
-    }),
-  );
-
-/**
- * Pauses `action` before its first commit until `rival` has finished or has timed out on a lock.
- * Resolves when both have finished, with the one that was able to commit first.
- */
-export async function interleaveCalls(server: Server, { action, rival }) {
-  let firstToCommit, rivalCompletion;
-  const runRival = async () => {
-    firstToCommit = await new Promise((resolve, reject) => {
-      rivalCompletion = rival(observeLockTimeouts(() => resolve('action'), server));
-      rivalCompletion.then(() => resolve('rival'), reject);
-    });
-  };
-  await action(interruptedBy(runRival, server));
-  await rivalCompletion;
-  return firstToCommit;
 }

@@ -93,4 +93,9 @@ export function assertConsistent(data, now: number) {
       .map(({ userId, id }) => `${userId} ${id}`),
     'live entries',
   );
+  assertSameLines(
+    data.condominiums.flatMap(({ inactiveStationIds }) => inactiveStationIds),
+    data.stations.filter(({ active }) => !active).map(({ id }) => id),
+    'inactive stations',
+  );
 }

@@ -3,13 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { memberKey } from '@domain/model/collections';
 
 import { assertConsistent, dump } from './invariants';
+import { logLockUpgrades } from './locks';
 import { book } from '../../../dev/sandbox/Condo';
 import { Sandbox } from '../../../dev/sandbox/Sandbox';
 import { having } from '../../../functions/src/store/queries';
 import { smallBuilding } from '../../support/building';
 import { at } from '../../support/time';
 
-async function furnish(sandbox: Sandbox) {
+async function buildWorld(sandbox: Sandbox) {
+  logLockUpgrades(sandbox.server);
   const { store } = sandbox.server;
   const pushes = [];
   sandbox.server.push = {
@@ -63,14 +65,14 @@ async function furnish(sandbox: Sandbox) {
   };
 }
 
-export type World = Awaited<ReturnType<typeof furnish>>;
+export type World = Awaited<ReturnType<typeof buildWorld>>;
 
 export const newWorld = (projectId = `demo-${randomUUID()}`) =>
-  furnish(new Sandbox(at('Mon 08:00'), projectId));
+  buildWorld(new Sandbox(at('Mon 08:00'), projectId));
 
 /**
  * A test in a small building of its own, at 09:00 on Tuesday. Afterwards the stored data has to be
- * consistent, and the server must have logged no error.
+ * consistent, and the server must have logged no error and upgraded no lock.
  */
 export function scenario(name: string, body: (world: World) => Promise<void>) {
   test(name, async () => {

@@ -1,0 +1,64 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+
+import { interruptedBy, wrapTransactions } from './faults';
+import type { Server } from '../../../functions/src/server';
+
+/** Calls `onTimeout` whenever a transaction is aborted because it waited too long for a lock. */
+const observeLockTimeouts = (onTimeout: () => void, server: Server): Server =>
+  wrapTransactions(server, (decide, run) =>
+    run(decide).catch((error) => {
+      if (error.code === GrpcStatus.ABORTED) onTimeout();
+      throw error;
+    }),
+  );
+
+/**
+ * Pauses `action` before its first commit until `rival` has finished or has timed out on a lock.
+ * Resolves when both have finished, with the one that was able to commit first.
+ */
+export async function interleaveCalls(server: Server, { action, rival }) {
+  let firstToCommit, rivalCompletion;
+  const runRival = async () => {
+    firstToCommit = await new Promise((resolve, reject) => {
+      rivalCompletion = rival(observeLockTimeouts(() => resolve('action'), server));
+      rivalCompletion.then(() => resolve('rival'), reject);
+    });
+  };
+  await action(interruptedBy(runRival, server));
+  await rivalCompletion;
+  return firstToCommit;
+}
+
+function observeLockUpgrades(transaction, onUpgrade: (path: string) => void) {
+  // A query's lock is recorded under its collection's path.
+  const lockedPaths = new Set();
+  const wrapWrite =
+    (method) =>
+    (ref, ...args) => {
+      if (lockedPaths.has(ref.path) || lockedPaths.has(ref.parent.path)) onUpgrade(ref.path);
+      return transaction[method](ref, ...args);
+    };
+  return {
+    getAll(...refs) {
+      for (const { path } of refs) lockedPaths.add(path);
+      return transaction.getAll(...refs);
+    },
+    async get(query) {
+      const result = await transaction.get(query);
+      for (const { ref } of result.docs) lockedPaths.add(ref.parent.path);
+      return result;
+    },
+    create: wrapWrite('create'),
+    set: wrapWrite('set'),
+    update: wrapWrite('update'),
+    delete: wrapWrite('delete'),
+  };
+}
+
+/** Logs an error when a transaction writes what it has locked: two such transactions deadlock. */
+export function logLockUpgrades(server: Server): void {
+  const logUpgrade = (path) => server.log.error('lock_upgrade', { path });
+  server.store = wrapTransactions(server, (decide, run) =>
+    run((transaction) => decide(observeLockUpgrades(transaction, logUpgrade))),
+  ).store;
+}
