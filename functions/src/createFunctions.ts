@@ -8,8 +8,8 @@ import { requests, type CallableName } from '@domain/contract/requests';
 import { copyProfileToMemberships } from './accounts/profile';
 import { dispatch } from './calls/dispatch';
 import type { Origin } from './calls/handler';
-import { perform } from './engine/perform';
-import { sweep } from './engine/sweep';
+import { runInvocation } from './engine/invocation';
+import { runSweep } from './engine/sweep';
 import type { Server } from './server';
 
 function originOf({ auth, rawRequest }: CallableRequest): Origin {
@@ -36,13 +36,13 @@ export function createFunctions(
     ...Object.fromEntries(callables),
 
     runDueWork: onSchedule({ ...options, schedule: '* * * * *', timeoutSeconds: 300 }, async () => {
-      await sweep(await connect());
+      await runSweep(await connect());
     }),
 
     syncProfile: onDocumentUpdated(
       { ...options, document: 'users/{userId}', retry: true },
       async ({ params }) =>
-        perform(await connect(), (work) => copyProfileToMemberships(work, params.userId)),
+        runInvocation(await connect(), (work) => copyProfileToMemberships(work, params.userId)),
     ),
   };
 }

@@ -1,6 +1,6 @@
 import { Condo, book } from '../../dev/sandbox/Condo';
 import { copyProfileToMemberships } from '../../functions/src/accounts/profile';
-import { perform } from '../../functions/src/engine/perform';
+import { runInvocation } from '../../functions/src/engine/invocation';
 import { at } from '../support/time';
 import { Crash, dyingAfter } from './support/faults';
 import { dump } from './support/invariants';
@@ -8,7 +8,7 @@ import { outcome, scenario } from './support/scenario';
 
 async function changeProfile(sandbox, { uid }, changes) {
   await sandbox.server.store.ref(['users', uid]).update(changes);
-  await perform(sandbox.server, (work) => copyProfileToMemberships(work, uid));
+  await runInvocation(sandbox.server, (work) => copyProfileToMemberships(work, uid));
 }
 
 /** Leaves something of Ana's in every collection that can hold it. */
@@ -76,6 +76,13 @@ scenario(
     expect(await outcome(book(ana, c1, at('20:00')))).toBe('no_profile');
   },
 );
+
+scenario('a deletion erases the account once', async ({ sandbox, ana, all }) => {
+  const deleteUser = jest.spyOn(sandbox.server.auth, 'deleteUser');
+  await ana.call('deleteAccount', {});
+  expect(deleteUser).toHaveBeenCalledTimes(1);
+  expect(await all('jobs')).toEqual([]);
+});
 
 const RESUMPTIONS = {
   'the person': ({ ana }) => ana.call('deleteAccount', {}),

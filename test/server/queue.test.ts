@@ -1,5 +1,5 @@
 import { book } from '../../dev/sandbox/Condo';
-import { sweep } from '../../functions/src/engine/sweep';
+import { runSweep } from '../../functions/src/engine/sweep';
 import { at, justBefore } from '../support/time';
 import { dyingAfter, interruptedBy } from './support/faults';
 import { outcome, outcomes, refusal, scenario } from './support/scenario';
@@ -97,7 +97,7 @@ scenario('an acceptance that commits during the expiry step wins', async (world)
   await world.ana.call('cancelReservation', held);
   await sandbox.passTo(justBefore('09:10'));
   const slow = interruptedBy(() => answer(waiting[0], 'acceptOffer'), sandbox.server);
-  await sweep({ ...slow, now: () => at('09:10') });
+  await runSweep({ ...slow, now: () => at('09:10') });
   expect(await standings()).toEqual(['accepted', 1]);
 });
 
@@ -260,3 +260,27 @@ scenario(
     expect(await entry(his)).toMatchObject({ status: 'offered' });
   },
 );
+
+scenario('entries that expire together renumber those behind them once', async (world) => {
+  const { sandbox, bruno, queue, entry, all } = world;
+  await waitForSix(world, 5);
+  const lastEntry = await queue(bruno, '20:00', { connector: 'gbt' });
+  const { revision } = await entry(lastEntry);
+  sandbox.now = at('18:01');
+  await runSweep(sandbox.server);
+  expect(await entry(lastEntry)).toMatchObject({ position: 1, revision: revision + 1 });
+  expect(await all('jobs')).toEqual([]);
+});
+
+scenario('offers that expire together renumber the waiting entries once', async (world) => {
+  const { sandbox, ana, bruno, c1, queue, entry, newMembers } = world;
+  const reservation = await book(ana, c1, at('18:00'), 120);
+  for (const member of await newMembers(4)) {
+    await queue(member, '19:00', { earliestStart: at('18:00') });
+  }
+  const lastEntry = await queue(bruno, '20:00', { connector: 'gbt' });
+  await ana.call('cancelReservation', reservation);
+  const { revision } = await entry(lastEntry);
+  await sandbox.passTo(at('09:10'));
+  expect(await entry(lastEntry)).toMatchObject({ position: 1, revision: revision + 1 });
+});

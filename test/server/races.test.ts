@@ -1,5 +1,5 @@
 import { book } from '../../dev/sandbox/Condo';
-import { sweep } from '../../functions/src/engine/sweep';
+import { runSweep } from '../../functions/src/engine/sweep';
 import { at, justBefore } from '../support/time';
 import { interruptedBy } from './support/faults';
 import { interleaveCalls } from './support/locks';
@@ -103,7 +103,7 @@ scenario(
       () => ana.call('checkIn', { ...made, code: c1.code }),
       sandbox.server,
     );
-    await sweep({ ...slow, now: () => at('10:15') });
+    await runSweep({ ...slow, now: () => at('10:15') });
     expect(await reservation(made)).toMatchObject({ status: 'active' });
     expect((await membership(ana)).strikes).toEqual([]);
   },
@@ -117,7 +117,7 @@ scenario(
       sandbox.now = justBefore(`1${n * 2}:15`);
       const [result] = await Promise.all([
         outcome(member.call('checkIn', { ...made, code: c1.code })),
-        sweep({ ...sandbox.server, now: () => sandbox.now + 1000 }),
+        runSweep({ ...sandbox.server, now: () => sandbox.now + 1000 }),
       ]);
       const state = [
         result,

@@ -1,7 +1,8 @@
 import { MINUTE } from '@domain/time/units';
 
 import { book } from '../../dev/sandbox/Condo';
-import { sweep } from '../../functions/src/engine/sweep';
+import { runSweep } from '../../functions/src/engine/sweep';
+import { metered } from '../bench/meter';
 import { at, justBefore } from '../support/time';
 import { outcome, scenario } from './support/scenario';
 
@@ -22,7 +23,7 @@ scenario(
       await sandbox.passTo(justBefore(time));
       expect(await topicsOf(ana)).toEqual(sent);
       sandbox.now = at(time);
-      await Promise.all([1, 2, 3].map(() => sweep(sandbox.server)));
+      await Promise.all([1, 2, 3].map(() => runSweep(sandbox.server)));
       sent.push(topic);
       expect(await topicsOf(ana)).toEqual(sent);
       if (topic === 'checkin_open') await ana.call('checkIn', { ...made, code: c1.code });
@@ -35,7 +36,7 @@ scenario(
       checkOutAt: at('12:00'),
       dueAt: null,
     });
-    expect(await sweep(sandbox.server)).toBe(0);
+    expect(await runSweep(sandbox.server)).toBe(0);
   },
 );
 
@@ -147,3 +148,9 @@ scenario(
     );
   },
 );
+
+scenario('an idle run queries each collection with deadlines once', async ({ sandbox }) => {
+  const { server, count } = metered(sandbox.server);
+  await runSweep(server);
+  expect(count).toEqual({ reads: 3, writes: 0 });
+});

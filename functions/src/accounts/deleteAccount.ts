@@ -2,7 +2,6 @@ import { isCurrentSession } from '../calls/access';
 import type { Handler, Visit } from '../calls/handler';
 import { endMembership, requireAnotherAdmin } from '../members/roster';
 import { refuse } from '../refuse';
-import { eraseAccount } from './erase';
 import { erasureJobId } from './profile';
 import { leaveJob, transact } from '../engine/work';
 import { keyedDigest } from '../store/ids';
@@ -24,6 +23,4 @@ export const deleteAccount: Handler<'deleteAccount', Visit> = async (visit) => {
     attempt.remove('users', userId);
     leaveJob(attempt, { kind: 'erase_account', userId }, erasureJobId(userId));
   });
-  // The job would do this too, but in silence: the person has to hear of a failure.
-  await eraseAccount(visit, { userId });
 };

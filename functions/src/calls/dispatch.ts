@@ -8,7 +8,7 @@ import { refuse } from '../refuse';
 import type { Server } from '../server';
 import type { Origin } from './handler';
 import { handlers } from './handlers';
-import { perform } from '../engine/perform';
+import { runInvocation } from '../engine/invocation';
 
 const OPEN_TO_ALL: CallableName[] = ['serverTime', 'requestEmailCode', 'verifyEmailCode'];
 
@@ -23,5 +23,5 @@ export async function dispatch<N extends CallableName>(
   const parsed = v.safeParse(requests[name], data ?? {}, { abortEarly: true });
   if (!parsed.success) refuse(refusalFor(parsed.issues[0]));
   const request = parsed.output as ParsedRequest<N>;
-  return perform(server, (work) => handlers[name]({ ...work, ...origin }, request));
+  return runInvocation(server, (work) => handlers[name]({ ...work, ...origin }, request));
 }

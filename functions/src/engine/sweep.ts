@@ -6,82 +6,92 @@ import { expireEntry } from '../queue/entries';
 import { settle } from '../reservations/settle';
 import type { Server } from '../server';
 import { logFailure } from './failures';
-import { perform, runJob } from './perform';
-import type { Query, Stored } from '../store/documents';
+import { groupBy } from './groupBy';
+import { createInvocation, deferJobs, runAction, runJob, runRenumberJobs } from './invocation';
+import type { Job, Query, Stored } from '../store/documents';
 import { due, type Timed } from '../store/queries';
 
 const PAGE_SIZE = 500;
-const LANES_AT_ONCE = 16;
+const MAX_CONCURRENT_PARTITIONS = 16;
 
 interface Step<C extends Timed> {
   collection: C;
-  /** Items of one lane touch the same documents, so they take turns. Null leaves an item out. */
-  laneOf(item: Stored[C]): string | null;
-  run(item: Stored[C]): Promise<void>;
+  /** Items with equal keys write the same documents, so they run in sequence. */
+  getPartitionKey(item: Stored[C]): string;
+  processItem(item: Stored[C]): Promise<void>;
 }
 
+/** Returns the number of `items` that succeeded. A failure is logged and stops no other item. */
 async function runStep<C extends Timed>(
-  server: Server,
-  now: Instant,
+  { log }: Server,
+  items: readonly Stored[C][],
   step: Step<C>,
 ): Promise<number> {
-  let done = 0;
-  const runLane = async (lane: Stored[C][]) => {
-    for (const item of lane) {
+  let successCount = 0;
+  const processPartition = async (partition: Stored[C][]) => {
+    for (const item of partition) {
       try {
-        await step.run(item);
-        done++;
+        await step.processItem(item);
+        successCount++;
       } catch (error) {
-        logFailure(server.log, 'step_failed', { collection: step.collection, id: item.id }, error);
+        logFailure(log, 'step_failed', { collection: step.collection, id: item.id }, error);
       }
     }
   };
-
-  let query: Query<C> | null = { ...due(step.collection, now), limit: PAGE_SIZE };
-  while (query) {
-    const items: Stored[C][] = await server.store.find(query);
-    const lanes = new Map<string, Stored[C][]>();
-    for (const item of items) {
-      const lane = step.laneOf(item);
-      if (lane !== null) lanes.set(lane, [...(lanes.get(lane) ?? []), item]);
-    }
-    await pMap(lanes.values(), runLane, { concurrency: LANES_AT_ONCE });
-    const last = items[PAGE_SIZE - 1];
-    query = last ? { ...query, after: [last.dueAt, last.id] } : null;
-  }
-  return done;
+  const partitions = groupBy(items, step.getPartitionKey);
+  await pMap(partitions, processPartition, { concurrency: MAX_CONCURRENT_PARTITIONS });
+  return successCount;
 }
 
-/** Does everything that is due, and says how much that was. Safe to run late, twice or at once. */
-export async function sweep(server: Server): Promise<number> {
+async function* readDuePages<C extends Timed>(
+  { store }: Server,
+  collection: C,
+  now: Instant,
+): AsyncGenerator<Stored[C][]> {
+  let query: Query<C> | null = { ...due(collection, now), limit: PAGE_SIZE };
+  while (query) {
+    const page: Stored[C][] = await store.find(query);
+    yield page;
+    const last = page[PAGE_SIZE - 1];
+    query = last ? { ...query, after: [last.dueAt, last.id] } : null;
+  }
+}
+
+/** Processes everything that is due and returns the count. Safe to run late, twice or concurrently. */
+export async function runSweep(server: Server): Promise<number> {
   const now = server.now();
-  const runJobs = (areAnnouncements: boolean) =>
-    runStep(server, now, {
+  const invocation = createInvocation(server);
+  const counts = { jobs: 0, reservations: 0, entries: 0, announcements: 0 };
+  const runJobs = (jobs: readonly Job[]) =>
+    runStep(server, jobs, {
       collection: 'jobs',
-      laneOf(job) {
-        if ((job.kind === 'announce_time') !== areAnnouncements) return null;
-        return 'condoId' in job ? job.condoId : job.id;
-      },
-      run: (job) => runJob(server, job),
+      getPartitionKey: (job) => ('condoId' in job ? job.condoId : job.id),
+      processItem: (job) => runJob(invocation, job),
     });
 
   // In this order, a pending cancellation prevents a no-show, an entry is offered the time freed at
   // its deadline before it expires, and no deadline waits for an announcement.
-  const done = {
-    jobs: await runJobs(false),
-    reservations: await runStep(server, now, {
+  for await (const jobs of readDuePages(server, 'jobs', now)) {
+    counts.jobs += await runJobs(deferJobs(invocation, jobs));
+  }
+  for await (const reservations of readDuePages(server, 'reservations', now)) {
+    counts.reservations += await runStep(server, reservations, {
       collection: 'reservations',
-      laneOf: ({ chargerId }) => chargerId,
-      run: ({ id }) => perform(server, (work) => settle(work, id)),
-    }),
-    entries: await runStep(server, now, {
+      getPartitionKey: ({ chargerId }) => chargerId,
+      processItem: ({ id }) => runAction(invocation, (work) => settle(work, id)),
+    });
+  }
+  for await (const entries of readDuePages(server, 'queueEntries', now)) {
+    counts.entries += await runStep(server, entries, {
       collection: 'queueEntries',
-      laneOf: ({ condoId }) => condoId,
-      run: ({ id }) => perform(server, (work) => expireEntry(work, id)),
-    }),
-    announcements: await runJobs(true),
-  };
-  const total = Object.values(done).reduce((sum, count) => sum + count);
-  if (total > 0) server.log.info('swept', done);
+      getPartitionKey: ({ condoId }) => condoId,
+      processItem: ({ id }) => runAction(invocation, (work) => expireEntry(work, id)),
+    });
+  }
+  await runRenumberJobs(invocation);
+  counts.announcements = await runJobs(invocation.announcementJobs);
+
+  const total = Object.values(counts).reduce((sum, count) => sum + count);
+  if (total > 0) server.log.info('swept', counts);
   return total;
 }

@@ -2,7 +2,7 @@ import { isOverdue, lapsesAt } from '@domain/booking/lifecycle';
 import type { Span } from '@domain/model/reservations';
 import type { Instant } from '@domain/time/units';
 
-/** Caught by `perform`, which settles these reservations and runs the action again. */
+/** Caught by `runAction`, which settles these reservations and runs the action again. */
 export class Overdue extends Error {
   constructor(readonly reservationIds: string[]) {
     super('Overdue reservations have to be settled first');

@@ -43,6 +43,14 @@ export class Store {
     return docs.map(dataOf<Stored[C]>);
   }
 
+  async delete(keys: readonly Key[]): Promise<void> {
+    for (let offset = 0; offset < keys.length; offset += BATCH_SIZE) {
+      const batch = this.db.batch();
+      for (const key of keys.slice(offset, offset + BATCH_SIZE)) batch.delete(this.ref(key));
+      await batch.commit();
+    }
+  }
+
   deleteAll<C extends Collection>(query: Query<C>): Promise<void> {
     return this.drain(query, (batch, ref) => batch.delete(ref));
   }

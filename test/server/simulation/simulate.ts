@@ -9,7 +9,7 @@ import { assertFreedTimeOffered, assertLimitsHeld, assertSettled } from './oracl
 import { Condo } from '../../../dev/sandbox/Condo';
 import { dice } from '../../../dev/sandbox/habits';
 import { Sandbox } from '../../../dev/sandbox/Sandbox';
-import { sweep } from '../../../functions/src/engine/sweep';
+import { runSweep } from '../../../functions/src/engine/sweep';
 import { Crash, dyingAfter } from '../support/faults';
 import { assertConsistent, dump } from '../support/invariants';
 import { logLockUpgrades } from '../support/locks';
@@ -98,7 +98,7 @@ export async function simulate(seed: number, moveCount: number) {
         if (move) moves.push(move);
       }
       const sweeps = Array.from({ length: die.between(0, 2) }, () =>
-        sweep(server()).catch(tolerate),
+        runSweep(server()).catch(tolerate),
       );
       await Promise.all([...moves.map(playUnderFaults), ...sweeps]);
       const catchesUp = die.chance(0.7);
