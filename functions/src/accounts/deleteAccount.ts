@@ -3,7 +3,7 @@ import type { Handler, Visit } from '../calls/handler';
 import { endMembership, requireAnotherAdmin } from '../members/roster';
 import { refuse } from '../refuse';
 import { erasureJobId } from './profile';
-import { leaveJob, transact } from '../engine/work';
+import { leaveJob, runTransaction } from '../engine/work';
 import { keyedDigest } from '../store/ids';
 import { having } from '../store/queries';
 
@@ -12,7 +12,7 @@ export const deleteAccount: Handler<'deleteAccount', Visit> = async (visit) => {
   const token = visit.token ?? refuse({ reason: 'signed_out' });
   const userId = token.uid;
   // One commit revokes all access, or none if a condominium would lose its last administrator.
-  await transact(visit, async (attempt) => {
+  await runTransaction(visit, async (attempt) => {
     const [user] = await attempt.watch(['users', userId]);
     if (user && !isCurrentSession(token, user)) refuse({ reason: 'signed_out' });
     for (const membership of await attempt.watchAll(having('memberships', 'userId', userId))) {

@@ -5,7 +5,7 @@ import { MINUTE } from '@domain/time/units';
 import { allow, refund, throttled } from './throttle';
 import type { Handler, Visit } from '../calls/handler';
 import { logFailure } from '../engine/failures';
-import { transact } from '../engine/work';
+import { runTransaction } from '../engine/work';
 import { codeMail } from '../mail/messages';
 import { refuse, refuseIf } from '../refuse';
 import { keyedDigest, randomCode } from '../store/ids';
@@ -17,7 +17,7 @@ export const requestEmailCode: Handler<'requestEmailCode', Visit> = async (visit
   const { email, language } = request;
   const id = keyedDigest(visit.hashKey, email);
   const code = randomCode(EMAIL_CODE_LENGTH, '0123456789');
-  await transact(visit, async (attempt) => {
+  await runTransaction(visit, async (attempt) => {
     const { now } = attempt;
     const [last] = await attempt.watch(['emailCodes', id]);
     if (last && now < last.sentAt + EMAIL_CODE_PAUSE)
@@ -39,7 +39,7 @@ export const requestEmailCode: Handler<'requestEmailCode', Visit> = async (visit
   } catch (error) {
     logFailure(visit.log, 'code_not_sent', {}, error);
     // An outage costs the person no pause and no allowance. The code stays, in case it did arrive.
-    await transact(visit, async (attempt) => {
+    await runTransaction(visit, async (attempt) => {
       await refund(visit, attempt, 'codesPerAddress', email);
       const [unsent] = await attempt.watch(['emailCodes', id]);
       if (unsent) attempt.put('emailCodes', { ...unsent, sentAt: 0 });
@@ -51,7 +51,7 @@ export const requestEmailCode: Handler<'requestEmailCode', Visit> = async (visit
 /** Uses the code up, or refuses. */
 export async function redeemCode(visit: Visit, email: string, code: string): Promise<void> {
   // A wrong try is returned and not thrown, or its count would be rolled back.
-  const refusal = await transact(visit, async (attempt): Promise<Refusal | null> => {
+  const refusal = await runTransaction(visit, async (attempt): Promise<Refusal | null> => {
     const countForAddress = await allow(visit, attempt, 'failuresPerAddress', email);
     const countForIp = await allow(visit, attempt, 'failuresPerIp', visit.ip);
     const [sent] = await attempt.watch(['emailCodes', keyedDigest(visit.hashKey, email)]);

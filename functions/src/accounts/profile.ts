@@ -8,7 +8,7 @@ import type { Instant } from '@domain/time/units';
 import { isCurrentSession } from '../calls/access';
 import type { Handler, Visit } from '../calls/handler';
 import { codeOf } from '../engine/failures';
-import { transact, type Work } from '../engine/work';
+import { runTransaction, type Work } from '../engine/work';
 import { refuse } from '../refuse';
 import { digest } from '../store/ids';
 import { having } from '../store/queries';
@@ -44,7 +44,7 @@ export const sharedProfile = ({ name, email, emailConfirmed, plate }: User) => (
 });
 
 export const ensureProfile: Handler<'ensureProfile', Visit> = (visit, { name, language }) =>
-  transact(visit, async (attempt) => {
+  runTransaction(visit, async (attempt) => {
     const token = visit.token ?? refuse({ reason: 'signed_out' });
     const [erasure] = await attempt.lock(['jobs', erasureJobId(token.uid)]);
     // A deleted account's token stays valid for up to an hour.
@@ -59,7 +59,7 @@ export const ensureProfile: Handler<'ensureProfile', Visit> = (visit, { name, la
 
 /** Reads the profile afresh, because triggers can arrive late and out of order. */
 export const copyProfileToMemberships = (work: Work, userId: string): Promise<void> =>
-  transact(work, async (attempt) => {
+  runTransaction(work, async (attempt) => {
     const [user] = await attempt.lock(['users', userId]);
     if (!user) return;
     for (const membership of await attempt.watchAll(having('memberships', 'userId', userId))) {

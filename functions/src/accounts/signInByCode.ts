@@ -6,7 +6,7 @@ import { redeemCode } from './emailCodes';
 import { blankProfile, erasureJobId, unlessMissing } from './profile';
 import { isCurrentSession } from '../calls/access';
 import type { Handler, Visit } from '../calls/handler';
-import { transact } from '../engine/work';
+import { runTransaction } from '../engine/work';
 import { having } from '../store/queries';
 
 export const verifyEmailCode: Handler<'verifyEmailCode', Visit> = async (visit, request) => {
@@ -32,7 +32,7 @@ export const verifyEmailCode: Handler<'verifyEmailCode', Visit> = async (visit, 
     await auth.updateUser(uid, { password: newPassword ?? randomUUID() });
     await auth.revokeRefreshTokens(uid);
   }
-  await transact(visit, async (attempt) => {
+  await runTransaction(visit, async (attempt) => {
     const [erasure] = await attempt.lock(['jobs', erasureJobId(uid)]);
     if (erasure) return;
     const [stored] = await attempt.watch(['users', uid]);

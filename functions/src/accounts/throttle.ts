@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE, SECOND, type Instant } from '@domain/time/units';
 
-import { transact, type Work } from '../engine/work';
+import { runTransaction, type Work } from '../engine/work';
 import { refuse } from '../refuse';
 import type { Attempt } from '../store/attempt';
 import { keyedDigest } from '../store/ids';
@@ -45,7 +45,7 @@ export const guess = <T>(
   subject: string,
   lookUp: () => Promise<T | null | undefined>,
 ): Promise<T | null> =>
-  transact(work, async (attempt) => {
+  runTransaction(work, async (attempt) => {
     const use = await allow(work, attempt, allowance, subject);
     const found = (await lookUp()) ?? null;
     // A right guess writes the tally too, so that guesses sent at once cannot outrun the count.

@@ -4,7 +4,7 @@ import type { Membership, User } from '@domain/model/people';
 
 import { refuse } from '../refuse';
 import type { Call, Token } from './handler';
-import { transact } from '../engine/work';
+import { runTransaction } from '../engine/work';
 import type { Attempt } from '../store/attempt';
 
 /** The sign-in by code that set the cut-off may fall in the same second. firestore.rules agrees. */
@@ -64,7 +64,7 @@ export function runAdminTransaction<T>(
   target: AdminTarget,
   decide: (attempt: Attempt, condo: Condominium) => Promise<T>,
 ): Promise<T> {
-  return transact(call, async (attempt) => {
+  return runTransaction(call, async (attempt) => {
     const [[condo]] = await Promise.all([
       attempt.watch(['condominiums', target.condoId]),
       requireAdmin(call, attempt, target),

@@ -5,14 +5,14 @@ import { SLOT_MINUTES } from '@domain/time/units';
 
 import { requireAdmin, runAdminTransaction } from '../calls/access';
 import type { Handler } from '../calls/handler';
-import { leaveJob, transact } from '../engine/work';
+import { leaveJob, runTransaction } from '../engine/work';
 import { issueInviteCode, newMembership } from '../members/joining';
 import { refuse } from '../refuse';
 import { digest } from '../store/ids';
 import { having, twoMembers } from '../store/queries';
 
 export const registerCondominium: Handler<'registerCondominium'> = (call, request) =>
-  transact(call, async (attempt) => {
+  runTransaction(call, async (attempt) => {
     const { requestId, ...details } = request;
     const condoId = digest('condominium', call.caller.id, requestId);
     const [founder, earlier] = await attempt.watch(

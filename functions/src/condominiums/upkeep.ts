@@ -1,4 +1,4 @@
-import { transact, type Work } from '../engine/work';
+import { runTransaction, type Work } from '../engine/work';
 import type { Task } from '../store/documents';
 import { having } from '../store/queries';
 
@@ -32,7 +32,7 @@ export async function renameInMemberships(work: Work, { condoId }: Task<'rename_
   const roster = await work.store.find(having('memberships', 'condoId', condoId));
   for (let from = 0; from < roster.length; from += MEMBERSHIPS_PER_COMMIT) {
     const batch = roster.slice(from, from + MEMBERSHIPS_PER_COMMIT);
-    await transact(work, async (attempt) => {
+    await runTransaction(work, async (attempt) => {
       const [condo] = await attempt.lock(['condominiums', condoId]);
       if (!condo) return;
       const names = { condoName: condo.name, condoCity: condo.city };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { GrpcStatus } from 'firebase-admin/firestore';
 
@@ -18,21 +18,32 @@ export interface Work extends Server {
 }
 
 const MAX_RETRIES = 10;
-const WORTH_RETRYING: unknown[] = [
-  // A rival deleted, created, changed or locked a document.
+const RETRYABLE_CODES: unknown[] = [
+  // A concurrent transaction deleted, created, changed or locked a document.
   GrpcStatus.NOT_FOUND,
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.ABORTED,
-  // Passing trouble, which the SDK would retry if it ran the attempts.
+  // Transient errors, which the SDK would retry if it ran the attempts.
   GrpcStatus.UNAVAILABLE,
   GrpcStatus.DEADLINE_EXCEEDED,
   GrpcStatus.RESOURCE_EXHAUSTED,
   GrpcStatus.INTERNAL,
+  GrpcStatus.CANCELLED,
+  GrpcStatus.UNKNOWN,
+  GrpcStatus.UNAUTHENTICATED,
 ];
 
-/** Commits what `decide` writes, deciding again on fresh data each time a rival got there first. */
-export async function transact<T>(work: Work, decide: (attempt: Attempt) => Promise<T>) {
+function isRetryable(error: unknown): boolean {
+  const code = codeOf(error);
+  // Firestore reports an expired transaction under this code, and only the message identifies it.
+  if (code === GrpcStatus.INVALID_ARGUMENT)
+    return String(error).includes('transaction has expired');
+  return RETRYABLE_CODES.includes(code);
+}
+
+/** Commits what `decide` writes. After a conflict, it runs `decide` again on fresh data. */
+export async function runTransaction<T>(work: Work, decide: (attempt: Attempt) => Promise<T>) {
   for (let retry = 0; retry <= MAX_RETRIES; retry++) {
     try {
       const { attempt, result } = await work.store.db.runTransaction(
@@ -48,9 +59,9 @@ export async function transact<T>(work: Work, decide: (attempt: Attempt) => Prom
       work.jobs.push(...attempt.written('jobs'));
       return result;
     } catch (error) {
-      if (!WORTH_RETRYING.includes(codeOf(error))) throw error;
+      if (!isRetryable(error)) throw error;
       if (retry === MAX_RETRIES) logFailure(work.log, 'retries_exhausted', {}, error);
-      await pause(Math.random() * Math.min(1000, 40 * 2 ** retry));
+      else await sleep(Math.random() * Math.min(1000, 40 * 2 ** retry));
     }
   }
   return refuse({ reason: 'busy' });

@@ -8,7 +8,7 @@ import { sharedProfile } from '../accounts/profile';
 import { guess } from '../accounts/throttle';
 import { runAdminTransaction } from '../calls/access';
 import type { Handler } from '../calls/handler';
-import { transact } from '../engine/work';
+import { runTransaction } from '../engine/work';
 import { notifyAdmins } from '../notices/write';
 import { logActivity } from '../oversight/activity';
 import { refuse } from '../refuse';
@@ -63,7 +63,7 @@ export const joinWithCode: Handler<'joinWithCode'> = async (call, { code, unit }
   const lookUp = async () => (await call.store.find(having('inviteCodes', 'id', code)))[0];
   const { condoId } = (await guess(call, 'wrongInviteCodes', userId, lookUp)) ?? unknownCode();
 
-  await transact(call, async (attempt) => {
+  await runTransaction(call, async (attempt) => {
     const { now } = attempt;
     const [condo, user] = await attempt.lock(['condominiums', condoId], ['users', userId]);
     if (!condo || !user) return unknownCode();

@@ -4,7 +4,7 @@ import type { Instant } from '@domain/time/units';
 
 import { isAdmin, runAdminTransaction } from '../calls/access';
 import type { Handler } from '../calls/handler';
-import { leaveJob, transact } from '../engine/work';
+import { leaveJob, runTransaction } from '../engine/work';
 import { notify } from '../notices/write';
 import { logActivity } from '../oversight/activity';
 import { refuse } from '../refuse';
@@ -48,7 +48,7 @@ export const removeMember: Handler<'removeMember'> = (call, { condoId, userId })
 
 /** Also withdraws a pending request. */
 export const leaveCondominium: Handler<'leaveCondominium'> = (call, { condoId }) =>
-  transact(call, async (attempt) => {
+  runTransaction(call, async (attempt) => {
     const userId = call.caller.id;
     const [membership] = await attempt.watch(['memberships', memberKey(condoId, userId)]);
     if (!membership) refuse({ reason: 'not_member' });

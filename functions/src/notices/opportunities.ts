@@ -8,7 +8,7 @@ import { dayOf } from '@domain/time/zone';
 
 import { noticeId, notify, type Draft } from './write';
 import { loadCharger, loadSetting } from '../condominiums/load';
-import { transact, type Work } from '../engine/work';
+import { runTransaction, type Work } from '../engine/work';
 import type { Job } from '../store/documents';
 import { chargerOccupancyFrom, opportunityAudience, runningBlocks } from '../store/queries';
 
@@ -50,7 +50,7 @@ export async function announceTime(work: Work, job: Job<'announce_time'>): Promi
   const recipients = candidates.filter(isRecipient);
   for (let from = 0; from < recipients.length; from += MEMBERS_PER_COMMIT) {
     const batch = recipients.slice(from, from + MEMBERS_PER_COMMIT);
-    await transact(work, async (attempt) => {
+    await runTransaction(work, async (attempt) => {
       const members = await attempt.watch(...batch.map(({ id }) => ['memberships', id] as const));
       const sentNotices = await attempt.watch(
         ...batch.map((member) => ['notifications', noticeId(condoId, buildDraft(member))] as const),

@@ -6,7 +6,7 @@ import type { Reservation } from '@domain/model/reservations';
 
 import { runAdminTransaction } from '../calls/access';
 import type { Handler } from '../calls/handler';
-import { transact } from '../engine/work';
+import { runTransaction } from '../engine/work';
 import { noticeId, notify, notifyAdmins, type Draft } from '../notices/write';
 import { refuse } from '../refuse';
 import { logActivity } from './activity';
@@ -33,7 +33,7 @@ async function nudgeOverstayer(ledger: Ledger): Promise<void> {
 }
 
 export const reportProblem: Handler<'reportProblem'> = (call, { reservationId, kind, note }) =>
-  transact(call, async (attempt) => {
+  runTransaction(call, async (attempt) => {
     const reservation = await ownReservation(call, attempt, reservationId);
     const ledger = await openLedger(attempt, reservation);
     if (ledger.membership?.status !== 'approved') refuse({ reason: 'not_member' });

@@ -10,7 +10,7 @@ import { notify, notifyDriver, slotOf } from '../notices/write';
 import { refuse } from '../refuse';
 import { logActivity, logRemedy } from './activity';
 import { problemId } from './problems';
-import { transact } from '../engine/work';
+import { runTransaction } from '../engine/work';
 import { currentReservation, openLedger, type Ledger } from '../reservations/ledger';
 import { record } from '../reservations/record';
 
@@ -19,7 +19,7 @@ const changeReservationAsAdmin = (
   reservationId: string,
   applyChange: (ledger: Ledger, reservation: Reservation) => Promise<void> | void,
 ): Promise<void> =>
-  transact(call, async (attempt) => {
+  runTransaction(call, async (attempt) => {
     const [stored] = await attempt.watch(['reservations', reservationId]);
     await requireAdmin(call, attempt, stored ?? refuse({ reason: 'not_found' }));
     const reservation = await currentReservation(attempt, reservationId);

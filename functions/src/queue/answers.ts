@@ -1,7 +1,7 @@
 import { spanOf } from '@domain/booking/lifecycle';
 
 import type { Call, Handler } from '../calls/handler';
-import { transact } from '../engine/work';
+import { runTransaction } from '../engine/work';
 import { refuse } from '../refuse';
 import { dropEntry, putEntry } from './entries';
 import { enforceRules, openLedger } from '../reservations/ledger';
@@ -21,7 +21,7 @@ async function ownEntry(call: Call, attempt: Attempt, entryId: string) {
 }
 
 export const acceptOffer: Handler<'acceptOffer'> = (call, { entryId }) =>
-  transact(call, async (attempt) => {
+  runTransaction(call, async (attempt) => {
     const { entry, offer } = await ownEntry(call, attempt, entryId);
     if (offer?.status !== 'booked') refuse({ reason: 'offer_gone' });
     if (offer.provisional) {
@@ -35,7 +35,7 @@ export const acceptOffer: Handler<'acceptOffer'> = (call, { entryId }) =>
   });
 
 export const declineOffer: Handler<'declineOffer'> = (call, { entryId }) =>
-  transact(call, async (attempt) => {
+  runTransaction(call, async (attempt) => {
     const { entry } = await ownEntry(call, attempt, entryId);
     if (entry.status === 'declined') return;
     if (entry.status !== 'offered') refuse({ reason: 'offer_gone' });
@@ -43,7 +43,7 @@ export const declineOffer: Handler<'declineOffer'> = (call, { entryId }) =>
   });
 
 export const leaveQueue: Handler<'leaveQueue'> = (call, { entryId }) =>
-  transact(call, async (attempt) => {
+  runTransaction(call, async (attempt) => {
     await ownEntry(call, attempt, entryId);
     await dropEntry(attempt, entryId, 'left');
   });

@@ -2,7 +2,7 @@ import { dueEntryStatus, isQueued } from '@domain/booking/queue';
 import { memberKey } from '@domain/model/collections';
 import type { QueueEntry } from '@domain/model/reservations';
 
-import { leaveJob, transact, type Work } from '../engine/work';
+import { leaveJob, runTransaction, type Work } from '../engine/work';
 import { openLedger, type Ledger } from '../reservations/ledger';
 import { record } from '../reservations/record';
 import type { Attempt } from '../store/attempt';
@@ -44,7 +44,7 @@ export async function dropEntry(attempt: Attempt, entryId: string, status: Queue
 }
 
 export const expireEntry = (work: Work, entryId: string): Promise<void> =>
-  transact(work, async (attempt) => {
+  runTransaction(work, async (attempt) => {
     const [entry] = await attempt.watch(['queueEntries', entryId]);
     if (entry?.status === 'waiting' && dueEntryStatus(entry, attempt.now) === 'expired') {
       await dropEntry(attempt, entryId, 'expired');

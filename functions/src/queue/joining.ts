@@ -7,7 +7,7 @@ import { DAY } from '@domain/time/units';
 
 import type { Handler } from '../calls/handler';
 import { loadStanding } from '../condominiums/load';
-import { transact } from '../engine/work';
+import { runTransaction } from '../engine/work';
 import { refuse, refuseIf } from '../refuse';
 import { dropEntry, putEntry } from './entries';
 import { waitingEntries } from '../store/queries';
@@ -16,7 +16,7 @@ import { waitingEntries } from '../store/queries';
 const ENTRY_LIFETIME = 60 * DAY;
 
 export const joinQueue: Handler<'joinQueue'> = (call, { condoId, ...wish }) =>
-  transact(call, async (attempt) => {
+  runTransaction(call, async (attempt) => {
     const userId = call.caller.id;
     const [membership] = await attempt.watch(['memberships', memberKey(condoId, userId)]);
     if (membership?.status !== 'approved') refuse({ reason: 'not_member' });

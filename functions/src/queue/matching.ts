@@ -9,7 +9,7 @@ import { SECOND } from '@domain/time/units';
 import { dayOf } from '@domain/time/zone';
 
 import { loadCharger, loadSetting } from '../condominiums/load';
-import { transact, type Work } from '../engine/work';
+import { runTransaction, type Work } from '../engine/work';
 import { notify, slotOf } from '../notices/write';
 import { Refused } from '../refuse';
 import { putEntry } from './entries';
@@ -22,7 +22,7 @@ import { chargerOccupancyFrom, waitingEntries } from '../store/queries';
 const RECHECK_OCCUPIED_AFTER = 30 * SECOND;
 
 function makeOffer(work: Work, { id: entryId }: QueueEntry, chargerId: string, slot: Interval) {
-  return transact(work, async (attempt) => {
+  return runTransaction(work, async (attempt) => {
     const [entry] = await attempt.watch(['queueEntries', entryId]);
     if (entry?.status !== 'waiting') return;
     const { condoId, userId } = entry;
@@ -83,6 +83,6 @@ export async function offerTime(work: Work, job: Job<'offer_time'>): Promise<'ke
   const next: Job = isOccupied
     ? { ...job, dueAt: now + RECHECK_OCCUPIED_AFTER }
     : { ...job, kind: 'announce_time' };
-  await transact(work, async (attempt) => attempt.put('jobs', next));
+  await runTransaction(work, async (attempt) => attempt.put('jobs', next));
   return 'kept';
 }

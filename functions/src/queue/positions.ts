@@ -1,10 +1,10 @@
-import { transact, type Work } from '../engine/work';
+import { runTransaction, type Work } from '../engine/work';
 import type { Task } from '../store/documents';
 import { waitingEntries } from '../store/queries';
 
 /** Members read only their own entry, so each one carries its place. */
 export async function renumberQueue(work: Work, task: Task<'renumber_queue'>): Promise<void> {
-  const changed = await transact(work, async (attempt) => {
+  const changed = await runTransaction(work, async (attempt) => {
     const waiting = await attempt.watchAll(waitingEntries(task.condoId));
     for (const [index, entry] of waiting.entries()) {
       const position = index + 1;

@@ -9,7 +9,7 @@ import { chargerIdForCode, identifyCharger } from '../chargers/codes';
 import { refuse } from '../refuse';
 import { enforceRules, openLedger, ownReservation, type Ledger } from './ledger';
 import { draft, record } from './record';
-import { transact } from '../engine/work';
+import { runTransaction } from '../engine/work';
 import { digest } from '../store/ids';
 
 function recordArrival(ledger: Ledger, reservation: Reservation, changes?: Partial<Membership>) {
@@ -47,7 +47,7 @@ async function scannedChargerId(call: Call, reservationId: string, code: string)
 
 export const checkIn: Handler<'checkIn'> = async (call, { reservationId, code }) => {
   const chargerId = await scannedChargerId(call, reservationId, code);
-  await transact(call, async (attempt) => {
+  await runTransaction(call, async (attempt) => {
     const reservation = await ownReservation(call, attempt, reservationId);
     refuseIfOver(reservation);
     refuseIfEarly(reservation, attempt.now);
@@ -63,7 +63,7 @@ export const checkIn: Handler<'checkIn'> = async (call, { reservationId, code })
 
 /** On a completed reservation it only records the kWh, which can be added at any time. */
 export const checkOut: Handler<'checkOut'> = (call, { reservationId, kWh }) =>
-  transact(call, async (attempt) => {
+  runTransaction(call, async (attempt) => {
     const reservation = await ownReservation(call, attempt, reservationId);
     if (reservation.checkInAt === null) refuse({ reason: 'not_active' });
     const completed = isLive(reservation)
@@ -79,7 +79,7 @@ export const checkOut: Handler<'checkOut'> = (call, { reservationId, kWh }) =>
 export const moveReservation: Handler<'moveReservation'> = async (call, request) => {
   const chargerId = await scannedChargerId(call, request.reservationId, request.code);
   if (chargerId === null) refuse({ reason: 'charger_code_unknown' });
-  await transact(call, async (attempt) => {
+  await runTransaction(call, async (attempt) => {
     const before = await ownReservation(call, attempt, request.reservationId);
     refuseIfOver(before);
     if (attempt.now >= before.end) refuse({ reason: 'already_ended' });
@@ -97,7 +97,7 @@ export const bookAndCheckIn: Handler<'bookAndCheckIn'> = async (call, request) =
   const { chargerId } = await identifyCharger(call, request);
   const userId = call.caller.id;
   const id = digest(userId, requestId);
-  await transact(call, async (attempt) => {
+  await runTransaction(call, async (attempt) => {
     const slot = lasting(start, durationMin);
     const ledger = await openLedger(attempt, { id, condoId, userId, chargerId, ...slot });
     if (ledger.stored) return;

@@ -7,13 +7,13 @@ import { currentReservation, enforceRules, openLedger, ownReservation } from './
 import { draft, record } from './record';
 import { isAdmin, requireAdmin } from '../calls/access';
 import type { Handler } from '../calls/handler';
-import { transact } from '../engine/work';
+import { runTransaction } from '../engine/work';
 import { logRemedy } from '../oversight/activity';
 import { refuse } from '../refuse';
 import { digest } from '../store/ids';
 
 export const createReservation: Handler<'createReservation'> = (call, request) =>
-  transact(call, async (attempt) => {
+  runTransaction(call, async (attempt) => {
     const { requestId, condoId, chargerId, start, durationMin, source } = request;
     const userId = call.caller.id;
     const id = digest(userId, requestId);
@@ -28,7 +28,7 @@ export const createReservation: Handler<'createReservation'> = (call, request) =
   });
 
 export const editReservation: Handler<'editReservation'> = (call, request) =>
-  transact(call, async (attempt) => {
+  runTransaction(call, async (attempt) => {
     const before = await ownReservation(call, attempt, request.reservationId);
     if (!isLive(before)) refuse({ reason: 'already_ended' });
     const slot = lasting(request.start, request.durationMin);
@@ -48,7 +48,7 @@ export const editReservation: Handler<'editReservation'> = (call, request) =>
   });
 
 export const extendReservation: Handler<'extendReservation'> = (call, request) =>
-  transact(call, async (attempt) => {
+  runTransaction(call, async (attempt) => {
     const before = await ownReservation(call, attempt, request.reservationId);
     if (before.status !== 'active') refuse({ reason: 'not_active' });
     const { end } = lasting(before.start, request.durationMin);
@@ -62,7 +62,7 @@ export const extendReservation: Handler<'extendReservation'> = (call, request) =
   });
 
 export const cancelReservation: Handler<'cancelReservation'> = (call, { reservationId, reason }) =>
-  transact(call, async (attempt) => {
+  runTransaction(call, async (attempt) => {
     const [stored] = await attempt.watch(['reservations', reservationId]);
     const isOwn = stored?.userId === call.caller.id;
     if (stored && !isOwn) await requireAdmin(call, attempt, stored);

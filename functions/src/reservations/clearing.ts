@@ -9,7 +9,7 @@ import { overlaps } from '@domain/time/intervals';
 
 import { cancel } from './cancel';
 import { openLedger, type Ledger } from './ledger';
-import { transact, type Work } from '../engine/work';
+import { runTransaction, type Work } from '../engine/work';
 import { deliver } from '../notices/deliver';
 import { dropEntry } from '../queue/entries';
 import type { Job } from '../store/documents';
@@ -17,7 +17,7 @@ import { bookedOnCharger } from '../store/queries';
 
 /** Runs `change` on the reservation's ledger, if the reservation still exists. */
 export const amend = (work: Work, id: string, change: (ledger: Ledger) => Promise<void> | void) =>
-  transact(work, async (attempt) => {
+  runTransaction(work, async (attempt) => {
     const [reservation] = await attempt.watch(['reservations', id]);
     if (reservation) await change(await openLedger(attempt, reservation));
   });
@@ -46,7 +46,8 @@ export async function clearMember(
   const [membership] = await work.store.get(['memberships', memberKey(condoId, userId)]);
   if (!membership || membership.status === 'approved') return;
   const { queueEntryId, holds } = membership;
-  if (queueEntryId) await transact(work, (attempt) => dropEntry(attempt, queueEntryId, 'left'));
+  if (queueEntryId)
+    await runTransaction(work, (attempt) => dropEntry(attempt, queueEntryId, 'left'));
   for (const { reservationId } of stillLive(holds, createdAt)) {
     await amend(work, reservationId, (ledger) => cancel(ledger, 'departure'));
   }

@@ -14,7 +14,7 @@ import { byStart, overlaps } from '@domain/time/intervals';
 import { chargerDays, openLedger, type Ledger } from './ledger';
 import { settleFirst } from './overdue';
 import { record } from './record';
-import { transact, type Work } from '../engine/work';
+import { runTransaction, type Work } from '../engine/work';
 import { notify, notifyDriver, slotOf } from '../notices/write';
 import { withdrawOffer } from '../queue/entries';
 
@@ -71,7 +71,7 @@ function recordNoShow(ledger: Ledger, missed: Reservation): void {
 
 /** Does whatever the clock has made due on one reservation. */
 export const settle = (work: Work, reservationId: string): Promise<void> =>
-  transact(work, async (attempt) => {
+  runTransaction(work, async (attempt) => {
     const [reservation] = await attempt.watch(['reservations', reservationId]);
     if (!reservation || reservation.dueAt === null || reservation.dueAt > attempt.now) return;
     const ledger = await openLedger(attempt, reservation);
