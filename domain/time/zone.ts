@@ -1,6 +1,9 @@
 // All zone arithmetic lives here, on Intl: date-fns-tz is an hour off near clock changes.
 import { cellsOf, merge, type Interval } from './intervals';
-import { DAY, MINUTE, SECOND, type ClockTime, type Day, type Instant } from './units';
+import { DAY, HOUR, MINUTE, SECOND, type ClockTime, type Day, type Instant } from './units';
+
+const MIN_UTC_OFFSET = -12 * HOUR;
+const MAX_UTC_OFFSET = 14 * HOUR;
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 const midnightOffsets = new Map<string, Map<number, number>>();
@@ -106,6 +109,10 @@ export function daysTouched({ start, end }: Interval, timeZone: string): Day[] {
   for (let day = dayOf(start, timeZone); day <= last; day = shiftDay(day, 1)) days.push(day);
   return days;
 }
+
+/** A superset of `daysTouched`, for when the zone is not known yet. */
+export const getDaysTouchedInAnyZone = ({ start, end }: Interval): Day[] =>
+  daysTouched({ start: start + MIN_UTC_OFFSET, end: end + MAX_UTC_OFFSET }, 'UTC');
 
 /**
  * The parts of `window` during which the clocks show `from` to `to`. Equal times mean all day, and

@@ -4,7 +4,16 @@ import { noticeText } from '@domain/notices/text';
 import { cellsOf } from '@domain/time/intervals';
 import { dayLabel, durationLabel, timeLabel } from '@domain/time/labels';
 import { MINUTE } from '@domain/time/units';
-import { clockOf, dayInterval, dayOf, instantAt, isTimeZone, shiftMonth } from '@domain/time/zone';
+import {
+  clockOf,
+  dayInterval,
+  dayOf,
+  daysTouched,
+  getDaysTouchedInAnyZone,
+  instantAt,
+  isTimeZone,
+  shiftMonth,
+} from '@domain/time/zone';
 
 import { wallClock } from './support/reference';
 import { places } from './support/situations';
@@ -85,3 +94,14 @@ test('only named zones are zones', () => {
     false,
   ]);
 });
+
+test.each(['Etc/GMT+12', ZONE, 'Pacific/Kiritimati'])(
+  'the days touched in any zone include those touched in %s',
+  (timeZone) => {
+    for (const cell of cellsOf(dayInterval('2027-06-08', 'UTC'))) {
+      expect(getDaysTouchedInAnyZone(cell)).toEqual(
+        expect.arrayContaining(daysTouched(cell, timeZone)),
+      );
+    }
+  },
+);

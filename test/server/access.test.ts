@@ -4,7 +4,7 @@ import { book } from '../../dev/sandbox/Condo';
 import { ZONE, at } from '../support/time';
 import { ADMIN, ANYONE, APPROVED, OWNER, OWNER_AND_ADMIN, SIGNED_IN, castOf } from './support/cast';
 import { dump } from './support/invariants';
-import { newWorld, refusal, scenario } from './support/scenario';
+import { newWorld, outcome, refusal, scenario } from './support/scenario';
 
 const ACCESS = {
   serverTime: ANYONE,
@@ -108,6 +108,40 @@ describe('whoever a callable is not for', () => {
     expect(await snapshot(world.sandbox)).toBe(before);
   });
 });
+
+const WITHOUT_PROFILE = [
+  'serverTime',
+  'requestEmailCode',
+  'verifyEmailCode',
+  'ensureProfile',
+  'deleteAccount',
+];
+const INVALID_PROFILES = {
+  signed_out: { sessionCutoff: Number.MAX_SAFE_INTEGER },
+  no_profile: { name: '' },
+};
+
+for (const [reason, profileChanges] of Object.entries(INVALID_PROFILES)) {
+  scenario(
+    `every callable that needs a profile refuses with ${reason}, and changes nothing`,
+    async (world) => {
+      const { sandbox, helena, ana } = world;
+      const requestFor = await requestsAbout(world);
+      for (const { uid } of [helena, ana])
+        await sandbox.server.store.ref(['users', uid]).update(profileChanges);
+      const before = await snapshot(sandbox);
+      for (const name of Object.keys(ACCESS).filter((each) => !WITHOUT_PROFILE.includes(each))) {
+        for (const caller of [helena, ana]) {
+          expect([name, await outcome(caller.call(name, requestFor(name)))]).toEqual([
+            name,
+            reason,
+          ]);
+        }
+      }
+      expect(await snapshot(sandbox)).toBe(before);
+    },
+  );
+}
 
 /** These change who is who, so each gets a building of its own. */
 const UNSETTLING = ['deleteAccount', 'leaveCondominium', 'removeMember'];

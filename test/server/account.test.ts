@@ -2,7 +2,7 @@ import { Condo, book } from '../../dev/sandbox/Condo';
 import { copyProfileToMemberships } from '../../functions/src/accounts/profile';
 import { runInvocation } from '../../functions/src/engine/invocation';
 import { at } from '../support/time';
-import { Crash, dyingAfter } from './support/faults';
+import { Crash, crashAfterCommits } from './support/faults';
 import { dump } from './support/invariants';
 import { outcome, scenario } from './support/scenario';
 
@@ -99,7 +99,7 @@ for (const [commits, finisher] of [
     async (world) => {
       const { sandbox, ana } = world;
       await liveFully(world);
-      const dying = sandbox.as(ana.token, dyingAfter(commits, sandbox.server));
+      const dying = sandbox.as(ana.token, crashAfterCommits(commits, sandbox.server));
       await expect(dying.call('deleteAccount', {})).rejects.toThrow(Crash);
       expect(await tracesOf(ana, sandbox)).toContain('auth');
       expect(await outcome(ana.call('ensureProfile', { name: 'Ghost' }))).toBe('signed_out');
@@ -113,7 +113,7 @@ scenario(
   'signing in by code during an interrupted deletion brings nothing back',
   async ({ sandbox, ana }) => {
     await expect(
-      sandbox.as(ana.token, dyingAfter(1, sandbox.server)).call('deleteAccount', {}),
+      sandbox.as(ana.token, crashAfterCommits(1, sandbox.server)).call('deleteAccount', {}),
     ).rejects.toThrow(Crash);
     await sandbox.as(null).call('requestEmailCode', ana);
     await sandbox

@@ -2,7 +2,7 @@ import { DEFAULT_RULES } from '@domain/rules/presets';
 
 import { Condo, book } from '../../dev/sandbox/Condo';
 import { ZONE, at } from '../support/time';
-import { dyingAfter } from './support/faults';
+import { crashAfterCommits } from './support/faults';
 import { outcome, outcomes, refusal, scenario } from './support/scenario';
 
 const DETAILS = { name: 'Ipê Tower', type: 'commercial', city: 'Campinas', timeZone: ZONE };
@@ -116,7 +116,7 @@ scenario(
     await book(ana, c1, at('10:00'));
     await book(bruno, c2, at('Wed 18:00'));
     await sandbox
-      .as(helena.token, dyingAfter(1, sandbox.server))
+      .as(helena.token, crashAfterCommits(1, sandbox.server))
       .call('saveStation', { ...station, active: false });
     await sandbox.passTo(at('12:00'));
     await helena.call('saveStation', station);

@@ -1,6 +1,6 @@
 import { Condo, book } from '../../dev/sandbox/Condo';
 import { at, justBefore } from '../support/time';
-import { dyingAfter } from './support/faults';
+import { crashAfterCommits } from './support/faults';
 import { dump } from './support/invariants';
 import { outcome, refusal, scenario } from './support/scenario';
 
@@ -111,7 +111,9 @@ scenario(
     const active = await plugIn(ana, c1, '09:00');
     const future = await book(ana, c1, at('Wed 18:00'));
     const waiting = await queue(ana, 'Thu 12:00');
-    await sandbox.as(helena.token, dyingAfter(1, sandbox.server)).call('removeMember', about(ana));
+    await sandbox
+      .as(helena.token, crashAfterCommits(1, sandbox.server))
+      .call('removeMember', about(ana));
     expect(await reservation(future)).toMatchObject({ status: 'booked' });
 
     await sandbox.passTo(at('09:01'));

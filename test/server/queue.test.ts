@@ -1,7 +1,7 @@
 import { book } from '../../dev/sandbox/Condo';
 import { runSweep } from '../../functions/src/engine/sweep';
 import { at, justBefore } from '../support/time';
-import { dyingAfter, interruptedBy } from './support/faults';
+import { crashAfterCommits, interruptedBy } from './support/faults';
 import { outcome, outcomes, refusal, scenario } from './support/scenario';
 
 /** Ana holds Bay A1 at 18:00, and that many members wait for exactly that hour. */
@@ -127,7 +127,7 @@ scenario('two slots freed at once go to the first two, one each', async (world) 
 scenario('a crash between freeing and offering loses no offer', async (world) => {
   const { sandbox, ana } = world;
   const { held, standings } = await waitForSix(world, 2);
-  await sandbox.as(ana.token, dyingAfter(1, sandbox.server)).call('cancelReservation', held);
+  await sandbox.as(ana.token, crashAfterCommits(1, sandbox.server)).call('cancelReservation', held);
   expect(await standings()).toEqual([1, 2]);
   await Promise.all([sandbox.passTo(at('09:01')), sandbox.passTo(at('09:01'))]);
   expect(await standings()).toEqual(['offered', 1]);

@@ -39,16 +39,18 @@ export async function refund(work: Work, attempt: Attempt, allowance: Allowance,
 }
 
 /** Runs a look-up by a secret code, counting the tries that find nothing. */
-export const guess = <T>(
+export const runThrottledLookup = <T>(
   work: Work,
   allowance: Allowance,
   subject: string,
   lookUp: () => Promise<T | null | undefined>,
 ): Promise<T | null> =>
   runTransaction(work, async (attempt) => {
-    const use = await allow(work, attempt, allowance, subject);
-    const found = (await lookUp()) ?? null;
-    // A right guess writes the tally too, so that guesses sent at once cannot outrun the count.
-    use(found === null ? 1 : 0);
+    const [countUses, found = null] = await Promise.all([
+      allow(work, attempt, allowance, subject),
+      lookUp(),
+    ]);
+    // A match writes the counter too, so that concurrent tries cannot exceed the limit.
+    countUses(found === null ? 1 : 0);
     return found;
   });

@@ -1,7 +1,7 @@
 import type { CallableName } from '@domain/contract/requests';
 
-import { isCurrentSession } from './access';
-import type { Call, Handler, Visit } from './handler';
+import { requireProfile } from './access';
+import type { Handler, Visit } from './handler';
 import { deleteAccount } from '../accounts/deleteAccount';
 import { registerDevice, unregisterDevice } from '../accounts/devices';
 import { requestEmailCode } from '../accounts/emailCodes';
@@ -21,7 +21,6 @@ import { endReservation, excuseNoShow, liftBlock } from '../oversight/remedies';
 import { demandProfile, usageReport } from '../oversight/reports';
 import { acceptOffer, declineOffer, leaveQueue } from '../queue/answers';
 import { joinQueue } from '../queue/joining';
-import { refuse } from '../refuse';
 import { bookAndCheckIn, checkIn, checkOut, moveReservation } from '../reservations/atCharger';
 import {
   cancelReservation,
@@ -31,16 +30,6 @@ import {
 } from '../reservations/booking';
 import { smartProposals } from '../reservations/proposals';
 
-function withProfile<Request, Reply>(handle: (call: Call, request: Request) => Promise<Reply>) {
-  return async (visit: Visit, request: Request): Promise<Reply> => {
-    const token = visit.token ?? refuse({ reason: 'signed_out' });
-    const [caller] = await visit.store.get(['users', token.uid]);
-    if (caller && !isCurrentSession(token, caller)) refuse({ reason: 'signed_out' });
-    if (!caller?.name) refuse({ reason: 'no_profile' });
-    return handle({ ...visit, caller }, request);
-  };
-}
-
 export const handlers: { [N in CallableName]: Handler<N, Visit> } = {
   serverTime: async (visit) => ({ now: visit.now() }),
   requestEmailCode,
@@ -48,54 +37,54 @@ export const handlers: { [N in CallableName]: Handler<N, Visit> } = {
   ensureProfile,
   deleteAccount,
 
-  registerDevice: withProfile(registerDevice),
-  unregisterDevice: withProfile(unregisterDevice),
+  registerDevice: requireProfile(registerDevice),
+  unregisterDevice: requireProfile(unregisterDevice),
 
-  registerCondominium: withProfile(registerCondominium),
-  updateCondominium: withProfile(updateCondominium),
-  closeCondominium: withProfile(closeCondominium),
-  updateRules: withProfile(updateRules),
-  setEnergyPrice: withProfile(setEnergyPrice),
+  registerCondominium: requireProfile(registerCondominium),
+  updateCondominium: requireProfile(updateCondominium),
+  closeCondominium: requireProfile(closeCondominium),
+  updateRules: requireProfile(updateRules),
+  setEnergyPrice: requireProfile(setEnergyPrice),
 
-  regenerateInviteCode: withProfile(regenerateInviteCode),
-  joinWithCode: withProfile(joinWithCode),
-  decideMembership: withProfile(decideMembership),
-  approveMembers: withProfile(approveMembers),
-  removeMember: withProfile(removeMember),
-  setRole: withProfile(setRole),
-  setUnit: withProfile(setUnit),
-  leaveCondominium: withProfile(leaveCondominium),
+  regenerateInviteCode: requireProfile(regenerateInviteCode),
+  joinWithCode: requireProfile(joinWithCode),
+  decideMembership: requireProfile(decideMembership),
+  approveMembers: requireProfile(approveMembers),
+  removeMember: requireProfile(removeMember),
+  setRole: requireProfile(setRole),
+  setUnit: requireProfile(setUnit),
+  leaveCondominium: requireProfile(leaveCondominium),
 
-  saveStation: withProfile(saveStation),
-  saveCharger: withProfile(saveCharger),
-  addChargers: withProfile(addChargers),
-  replaceChargerCode: withProfile(replaceChargerCode),
-  closeCharger: withProfile(closeCharger),
-  reopenCharger: withProfile(reopenCharger),
+  saveStation: requireProfile(saveStation),
+  saveCharger: requireProfile(saveCharger),
+  addChargers: requireProfile(addChargers),
+  replaceChargerCode: requireProfile(replaceChargerCode),
+  closeCharger: requireProfile(closeCharger),
+  reopenCharger: requireProfile(reopenCharger),
 
-  createReservation: withProfile(createReservation),
-  editReservation: withProfile(editReservation),
-  cancelReservation: withProfile(cancelReservation),
-  smartProposals: withProfile(smartProposals),
+  createReservation: requireProfile(createReservation),
+  editReservation: requireProfile(editReservation),
+  cancelReservation: requireProfile(cancelReservation),
+  smartProposals: requireProfile(smartProposals),
 
-  checkIn: withProfile(checkIn),
-  checkOut: withProfile(checkOut),
-  extendReservation: withProfile(extendReservation),
-  moveReservation: withProfile(moveReservation),
-  identifyCharger: withProfile(identifyCharger),
-  bookAndCheckIn: withProfile(bookAndCheckIn),
+  checkIn: requireProfile(checkIn),
+  checkOut: requireProfile(checkOut),
+  extendReservation: requireProfile(extendReservation),
+  moveReservation: requireProfile(moveReservation),
+  identifyCharger: requireProfile(identifyCharger),
+  bookAndCheckIn: requireProfile(bookAndCheckIn),
 
-  joinQueue: withProfile(joinQueue),
-  acceptOffer: withProfile(acceptOffer),
-  declineOffer: withProfile(declineOffer),
-  leaveQueue: withProfile(leaveQueue),
+  joinQueue: requireProfile(joinQueue),
+  acceptOffer: requireProfile(acceptOffer),
+  declineOffer: requireProfile(declineOffer),
+  leaveQueue: requireProfile(leaveQueue),
 
-  reportProblem: withProfile(reportProblem),
-  resolveProblem: withProfile(resolveProblem),
-  endReservation: withProfile(endReservation),
-  excuseNoShow: withProfile(excuseNoShow),
-  liftBlock: withProfile(liftBlock),
+  reportProblem: requireProfile(reportProblem),
+  resolveProblem: requireProfile(resolveProblem),
+  endReservation: requireProfile(endReservation),
+  excuseNoShow: requireProfile(excuseNoShow),
+  liftBlock: requireProfile(liftBlock),
 
-  usageReport: withProfile(usageReport),
-  demandProfile: withProfile(demandProfile),
+  usageReport: requireProfile(usageReport),
+  demandProfile: requireProfile(demandProfile),
 };

@@ -1,11 +1,11 @@
-import { guess } from '../accounts/throttle';
+import { runThrottledLookup } from '../accounts/throttle';
 import { requireMember } from '../calls/access';
 import type { Call, Handler } from '../calls/handler';
 import { refuse } from '../refuse';
 import { chargerWithCode } from '../store/queries';
 
 export const chargerIdForCode = (call: Call, condoId: string, code: string) =>
-  guess(call, 'wrongChargerCodes', call.caller.id, async () => {
+  runThrottledLookup(call, 'wrongChargerCodes', call.caller.id, async () => {
     const [match] = await call.store.find(chargerWithCode(condoId, code));
     return match?.id;
   });

@@ -5,7 +5,7 @@ import { INVITE_CODE_LENGTH } from '@domain/text/codes';
 import type { Instant } from '@domain/time/units';
 
 import { sharedProfile } from '../accounts/profile';
-import { guess } from '../accounts/throttle';
+import { runThrottledLookup } from '../accounts/throttle';
 import { runAdminTransaction } from '../calls/access';
 import type { Handler } from '../calls/handler';
 import { runTransaction } from '../engine/work';
@@ -61,7 +61,8 @@ export const joinWithCode: Handler<'joinWithCode'> = async (call, { code, unit }
   const unknownCode = () => refuse({ reason: 'invite_code_unknown', field: 'code' });
   // Looked up by field, so that what was typed never becomes part of a path.
   const lookUp = async () => (await call.store.find(having('inviteCodes', 'id', code)))[0];
-  const { condoId } = (await guess(call, 'wrongInviteCodes', userId, lookUp)) ?? unknownCode();
+  const { condoId } =
+    (await runThrottledLookup(call, 'wrongInviteCodes', userId, lookUp)) ?? unknownCode();
 
   await runTransaction(call, async (attempt) => {
     const { now } = attempt;

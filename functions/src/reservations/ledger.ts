@@ -8,7 +8,7 @@ import type { Block, Membership } from '@domain/model/people';
 import type { Occupancy, Reservation } from '@domain/model/reservations';
 import { overlaps, type Interval } from '@domain/time/intervals';
 import { DAY } from '@domain/time/units';
-import { dayInterval, daysTouched } from '@domain/time/zone';
+import { dayInterval, daysTouched, getDaysTouchedInAnyZone } from '@domain/time/zone';
 
 import type { Call } from '../calls/handler';
 import { refuse, refuseIf } from '../refuse';
@@ -49,35 +49,35 @@ function emptyDays({ id: condoId, timeZone }: Condominium, placements: Placement
   return [...new Map(days.map((day) => [day.id, day])).values()];
 }
 
-/** `previous` is where the reservation is now, if the change moves it. */
+/** The keys of every occupancy document that `placement` can touch, whatever the time zone. */
+const getCandidateOccupancyKeys = (placement: Placement) =>
+  getDaysTouchedInAnyZone(withOverstay(placement)).map(
+    (day) => ['occupancy', occupancyKey(placement.chargerId, day)] as const,
+  );
+
+/** Reads it in one round trip. `previous` is the stored placement, if the change moves it. */
 export async function openLedger(
   attempt: Attempt,
   placement: Placement,
   previous: Placement = placement,
 ): Promise<Ledger> {
   const { id, condoId, userId, chargerId } = placement;
-  const membershipKey = ['memberships', memberKey(condoId, userId)] as const;
-  const [condo, rules, charger] = await attempt.lock(
-    ['condominiums', condoId],
-    ['rules', condoId],
-    ['chargers', chargerId],
-  );
+  const [[condo, rules, charger], [stored, membership, block, ...storedDays]] = await Promise.all([
+    attempt.lock(['condominiums', condoId], ['rules', condoId], ['chargers', chargerId]),
+    attempt.watch(
+      ['reservations', id],
+      ['memberships', memberKey(condoId, userId)],
+      // A block is only ever written with its membership, whose precondition therefore covers it.
+      ['blocks', memberKey(condoId, userId)],
+      ...[previous, placement].flatMap(getCandidateOccupancyKeys),
+    ),
+  ]);
   if (!condo || !rules || charger?.condoId !== condoId) {
-    // An outsider does not learn which ids exist.
-    const [membership] = await attempt.watch(membershipKey);
+    // A non-member does not learn which ids exist.
     refuse({ reason: membership?.status === 'approved' ? 'not_found' : 'not_member' });
   }
 
-  const blanks = emptyDays(condo, [previous, placement]);
-  // A block is only ever written with its membership, whose precondition therefore covers it.
-  const [stored, membership, block, ...days] = await attempt.watch(
-    ['reservations', id],
-    membershipKey,
-    ['blocks', memberKey(condoId, userId)],
-    ...blanks.map((day) => ['occupancy', day.id] as const),
-  );
   const station = { active: !condo.inactiveStationIds.includes(charger.stationId) };
-
   return {
     attempt,
     placement,
@@ -87,7 +87,9 @@ export async function openLedger(
     block,
     membership,
     stored,
-    days: blanks.map((blank, index) => days[index] ?? blank),
+    days: emptyDays(condo, [previous, placement]).map(
+      (emptyDay) => storedDays.find((day) => day?.id === emptyDay.id) ?? emptyDay,
+    ),
   };
 }
 

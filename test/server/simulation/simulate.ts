@@ -10,7 +10,7 @@ import { Condo } from '../../../dev/sandbox/Condo';
 import { dice } from '../../../dev/sandbox/habits';
 import { Sandbox } from '../../../dev/sandbox/Sandbox';
 import { runSweep } from '../../../functions/src/engine/sweep';
-import { Crash, dyingAfter } from '../support/faults';
+import { Crash, crashAfterCommits } from '../support/faults';
 import { assertConsistent, dump } from '../support/invariants';
 import { logLockUpgrades } from '../support/locks';
 
@@ -52,7 +52,7 @@ export async function simulate(seed: number, moveCount: number) {
   const building = await build(sandbox);
   const load = () => dump(sandbox, { except: ['notifications', 'activity', 'deviceTokens'] });
   const server = () =>
-    die.chance(0.15) ? dyingAfter(die.between(1, 3), sandbox.server) : sandbox.server;
+    die.chance(0.15) ? crashAfterCommits(die.between(1, 3), sandbox.server) : sandbox.server;
 
   const pushed = [];
   const unreliably = async () => assert.ok(die.chance(0.8), 'The sender is down');

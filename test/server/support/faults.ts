@@ -10,25 +10,25 @@ export function wrapTransactions(server: Server, wrap): Server {
     wrap(decide, (body) => db.runTransaction(body, options));
   return {
     ...server,
-    store: new Store(Object.create(db, { runTransaction: { value: runTransaction } })),
+    store: new Store(Object.assign(Object.create(db), { runTransaction })),
   };
 }
 
-/** A process that dies right after its nth commit: nothing that it tries later has any effect. */
-export function dyingAfter(commits: number, server: Server): Server {
-  let left = commits;
-  const dying = wrapTransactions(server, async (decide, run) => {
+/** A process that crashes right after its nth commit: every later use of Firestore throws. */
+export function crashAfterCommits(commitCount: number, server: Server): Server {
+  let remainingCommits = commitCount;
+  const { store } = wrapTransactions(server, async (decide, run) => {
     const result = await run(decide);
-    left--;
+    remainingCommits--;
     return result;
   });
-  const store = new Proxy(dying.store, {
+  const db = new Proxy(store.db, {
     get(target, name) {
-      if (left <= 0) throw new Crash();
-      return target[name];
+      if (remainingCommits <= 0) throw new Crash();
+      return target[name].bind(target);
     },
   });
-  return { ...dying, store, log: { info() {}, error() {} } };
+  return { ...server, store: new Store(db), log: { info() {}, error() {} } };
 }
 
 /** Lets something else happen once, after a transaction has decided and before it commits. */
