@@ -4,9 +4,10 @@ import { DAY, HOUR, MINUTE, floorToSlot, type Instant } from '@domain/time/units
 import { dayOf, instantAt, shiftDay } from '@domain/time/zone';
 
 import { TEST_LOGINS } from '../logins';
+import { planRoutineCharge } from './routine';
 import { Story } from './story';
-import { Condo } from '../sandbox/Condo';
-import { dice, typicalCharge } from '../sandbox/habits';
+import { Condo, book } from '../sandbox/Condo';
+import { dice, typicalCharge, type Dice } from '../sandbox/habits';
 import type { Person, Sandbox } from '../sandbox/Sandbox';
 
 const HISTORY_DAYS = 42;
@@ -67,27 +68,34 @@ async function moveIn(sandbox: Sandbox, timeZone: string) {
 type Cast = Awaited<ReturnType<typeof moveIn>>;
 type Calendar = (daysAhead: number, time?: string) => Instant;
 
-function tellHistory(story: Story, { bays, neighbours, people }: Cast, on: Calendar): void {
-  const die = dice(7);
-  for (let day = -HISTORY_DAYS; day < -1; day++) {
+function planRandomCharge(random: Dice) {
+  const { between, chance } = random;
+  const { kWh, ...slot } = typicalCharge(random);
+  return {
+    ...slot,
+    cancels: chance(0.07),
+    arrives: chance(0.04) ? undefined : between(-8, 7),
+    leaves: chance(0.15) ? between(3, 25) : -between(0, 50),
+    kWh: chance(0.8) ? kWh : undefined,
+  };
+}
+
+function scheduleHistory(story: Story, { bays, neighbours, people }: Cast, on: Calendar): void {
+  const random = dice(7);
+  const otherMembers = [...neighbours, people.bruno, people.helena];
+  for (let daysAgo = HISTORY_DAYS; daysAgo >= 1; daysAgo--) {
     for (const bay of [bays.a1, bays.a2]) {
-      const isAnasTurn = bay === bays.a1 && die.chance(0.4);
-      const { startMin, durationMin, kWh } = typicalCharge(die);
-      story.visit({
-        person: isAnasTurn ? people.ana : die.pick([...neighbours, people.bruno, people.helena]),
-        bay,
-        start: on(day) + startMin * MINUTE,
-        durationMin,
-        cancels: die.chance(0.07),
-        arrives: die.chance(0.04) ? undefined : die.between(-8, 7),
-        leaves: die.chance(0.15) ? die.between(3, 25) : -die.between(0, 50),
-        kWh: die.chance(0.8) ? kWh : undefined,
-      });
+      const routineCharge = bay === bays.a1 ? planRoutineCharge(daysAgo, random) : null;
+      // A random charge of yesterday could overlap today's reservations.
+      if (!routineCharge && daysAgo === 1) continue;
+      const person = routineCharge ? people.ana : random.pick(otherMembers);
+      const { startMin, ...charge } = routineCharge ?? planRandomCharge(random);
+      story.visit({ ...charge, person, bay, start: on(-daysAgo) + startMin * MINUTE });
     }
   }
 }
 
-function tellPresent(story: Story, cast: Cast, on: Calendar, now: Instant): void {
+function schedulePresent(story: Story, cast: Cast, on: Calendar, now: Instant): void {
   const { condo, bays, neighbours, people } = cast;
   const { helena, ana, bruno, caio, marta, jon } = people;
   const { a1, a2, visitor } = bays;
@@ -122,6 +130,13 @@ function tellPresent(story: Story, cast: Cast, on: Calendar, now: Instant): void
     story.visit({ ...plan, person: neighbours[index % neighbours.length] ?? helena });
   }
 
+  // A recent cancellation, which gives Ana an opportunity that she can still take.
+  story.at(now - 26 * MINUTE, async () => {
+    const member = neighbours.at(-1) ?? helena;
+    await member.call('cancelReservation', await book(member, a2, inHours(2), 90));
+  });
+  story.scheduleSweep(now - 25 * MINUTE);
+
   const service = { start: on(1, '09:00'), end: on(1, '12:00'), reason: 'Yearly service' };
   story.at(now - DAY, () =>
     helena.call('closeCharger', { ...visitor, ...service, closureId: 'service' }),
@@ -139,6 +154,18 @@ function tellPresent(story: Story, cast: Cast, on: Calendar, now: Instant): void
   );
 }
 
+const markNoticesRead = ({ server }: Sandbox, before: Instant) =>
+  server.store.updateAll(
+    {
+      collection: 'notifications',
+      where: [
+        ['readAt', '==', null],
+        ['createdAt', '<', before],
+      ],
+    },
+    { readAt: before },
+  );
+
 /** A lived-in building as of the sandbox's clock, made through the real callables. */
 export async function seed(sandbox: Sandbox, timeZone: string): Promise<Cast> {
   const { now } = sandbox;
@@ -148,9 +175,9 @@ export async function seed(sandbox: Sandbox, timeZone: string): Promise<Cast> {
   sandbox.now = on(-HISTORY_DAYS - 2, '10:00');
   const cast = await moveIn(sandbox, timeZone);
   const story = new Story(now);
-  tellHistory(story, cast, on);
-  tellPresent(story, cast, on, now);
-  for (let day = -HISTORY_DAYS; day <= 0; day++) story.at(on(day), () => sandbox.passTo(on(day)));
+  scheduleHistory(story, cast, on);
+  schedulePresent(story, cast, on, now);
   await story.play(sandbox);
+  await markNoticesRead(sandbox, on(-1));
   return cast;
 }

@@ -1,4 +1,7 @@
-import { MINUTE, type Instant } from '@domain/time/units';
+import { checkInDeadline, remindersOf } from '@domain/booking/lifecycle';
+import { DEFAULT_RULES } from '@domain/rules/presets';
+import { lasting, type Interval } from '@domain/time/intervals';
+import { HOUR, MINUTE, type Instant } from '@domain/time/units';
 
 import { Refused } from '../../functions/src/refuse';
 import { book, type Bay } from '../sandbox/Condo';
@@ -15,37 +18,71 @@ export interface Visit {
   leaves?: number;
   kWh?: number;
   cancels?: boolean;
+  /** Each reminder takes a scheduled run, so only recent visits get them. */
+  hasReminders?: boolean;
 }
+
+type Action = (sandbox: Sandbox) => Promise<unknown>;
 
 /** Things that people do, played in order of time up to the present. */
 export class Story {
-  private readonly events: { at: Instant; act(): Promise<unknown> }[] = [];
+  private readonly events: { at: Instant; act: Action }[] = [];
 
   constructor(private readonly present: Instant) {}
 
-  at(at: Instant, act: () => Promise<unknown>): void {
+  at(at: Instant, act: Action): void {
     if (at <= this.present) this.events.push({ at, act });
   }
 
-  /** Gives an object that holds the reservation's id once it has been booked. */
-  visit({ person, bay, start, durationMin, arrives, leaves = 0, kWh, cancels }: Visit) {
-    const made = { reservationId: '' };
-    const bookedAt = Math.min(start - 20 * MINUTE, this.present);
-    this.at(bookedAt, async () => Object.assign(made, await book(person, bay, start, durationMin)));
+  /** Returns an object that holds the reservation's id once it has been booked. */
+  visit({
+    person,
+    bay,
+    start,
+    durationMin,
+    arrives,
+    leaves = 0,
+    kWh,
+    cancels,
+    hasReminders,
+  }: Visit) {
+    const reservation = { reservationId: '' };
+    const slot = lasting(start, durationMin);
+    const bookedAt = Math.min(start - (hasReminders ? 3 * HOUR : 20 * MINUTE), this.present);
+    this.at(bookedAt, async () =>
+      Object.assign(reservation, await book(person, bay, start, durationMin)),
+    );
+    if (hasReminders) this.scheduleReminders(slot);
     if (cancels) {
-      this.at(bookedAt + MINUTE, () => person.call('cancelReservation', made));
-    } else if (arrives !== undefined) {
-      this.at(start + arrives * MINUTE, () => person.call('checkIn', { ...made, code: bay.code }));
-      const leavesAt = start + (durationMin + leaves) * MINUTE;
-      this.at(leavesAt, () => person.call('checkOut', { ...made, kWh }));
+      this.at(bookedAt + MINUTE, () => person.call('cancelReservation', reservation));
+      this.scheduleSweep(bookedAt + 2 * MINUTE);
+    } else if (arrives === undefined) {
+      this.scheduleSweep(checkInDeadline(slot, DEFAULT_RULES.checkInGraceMin));
+    } else {
+      this.at(start + arrives * MINUTE, () =>
+        person.call('checkIn', { ...reservation, code: bay.code }),
+      );
+      this.at(slot.end + leaves * MINUTE, () => person.call('checkOut', { ...reservation, kWh }));
     }
-    return made;
+    return reservation;
+  }
+
+  /** Runs the scheduled work at `time`, so that its notices carry that time. */
+  scheduleSweep(time: Instant): void {
+    this.at(time, (sandbox) => sandbox.passTo(time));
+  }
+
+  private scheduleReminders(slot: Interval): void {
+    const timing = { ...slot, checkInAt: null, checkInClosesAt: slot.end, offerExpiresAt: null };
+    for (const status of ['booked', 'active'] as const) {
+      for (const { at } of remindersOf({ ...timing, status })) this.scheduleSweep(at);
+    }
   }
 
   async play(sandbox: Sandbox): Promise<void> {
     for (const { at, act } of this.events.sort((a, b) => a.at - b.at)) {
       sandbox.now = at;
-      await act().catch((error: unknown) => {
+      await act(sandbox).catch((error: unknown) => {
         // As in life, some plans meet a taken slot and come to nothing.
         if (!(error instanceof Refused)) throw error;
       });
