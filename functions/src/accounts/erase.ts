@@ -18,9 +18,9 @@ function completeIfActive(ledger: Ledger): void {
 
 async function endReservations(work: Work, membership: Membership): Promise<void> {
   await clearMember(work, { ...membership, createdAt: work.now() });
-  for (const { reservationId } of membership.holds.filter(isLive)) {
-    await amend(work, reservationId, completeIfActive);
-    await settle(work, reservationId);
+  for (const { reservationId, status } of membership.holds.filter(isLive)) {
+    if (status === 'active') await amend(work, reservationId, completeIfActive);
+    else await settle(work, reservationId);
   }
 }
 

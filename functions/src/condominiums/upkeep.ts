@@ -4,10 +4,9 @@ import { having } from '../store/queries';
 
 const MEMBERSHIPS_PER_COMMIT = 200;
 
-/** Doors first, then what they led to. */
-const CONDOMINIUM_DATA = [
-  'inviteCodes',
-  'memberships',
+/** Deleted first, since they grant access to the rest. */
+const ACCESS_COLLECTIONS = ['inviteCodes', 'memberships'] as const;
+const DATA_COLLECTIONS = [
   'queueEntries',
   'reservations',
   'occupancy',
@@ -22,8 +21,10 @@ const CONDOMINIUM_DATA = [
 ] as const;
 
 export async function eraseCondominium({ store }: Work, { condoId }: Task<'erase_condominium'>) {
-  for (const collection of CONDOMINIUM_DATA) {
-    await store.deleteAll(having(collection, 'condoId', condoId));
+  for (const collections of [ACCESS_COLLECTIONS, DATA_COLLECTIONS]) {
+    await Promise.all(
+      collections.map((collection) => store.deleteAll(having(collection, 'condoId', condoId))),
+    );
   }
 }
 

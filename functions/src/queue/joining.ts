@@ -15,35 +15,38 @@ import { waitingEntries } from '../store/queries';
 /** Long enough for the picture of demand to count it. */
 const ENTRY_LIFETIME = 60 * DAY;
 
-export const joinQueue: Handler<'joinQueue'> = (call, { condoId, ...wish }) =>
+export const joinQueue: Handler<'joinQueue'> = (call, { condoId, ...criteria }) =>
   runTransaction(call, async (attempt) => {
     const userId = call.caller.id;
     const [membership] = await attempt.watch(['memberships', memberKey(condoId, userId)]);
     if (membership?.status !== 'approved') refuse({ reason: 'not_member' });
-    refuseIf(findQueueBreach(await loadStanding(call, membership), wish));
+    const [standing, entriesAhead] = await Promise.all([
+      loadStanding(call, membership),
+      call.store.find(waitingEntries(condoId)),
+    ]);
+    refuseIf(findQueueBreach(standing, criteria));
 
     const { queueEntryId } = membership;
-    const [earlier] = queueEntryId ? await attempt.watch(['queueEntries', queueEntryId]) : [];
-    if (earlier && isQueued({ status: dueEntryStatus(earlier, attempt.now) })) {
-      const isRepeat = isDeepStrictEqual(earlier, { ...earlier, ...wish });
-      return isRepeat ? { entryId: earlier.id } : refuse({ reason: 'already_queued' });
+    const [previous] = queueEntryId ? await attempt.watch(['queueEntries', queueEntryId]) : [];
+    if (previous && isQueued({ status: dueEntryStatus(previous, attempt.now) })) {
+      const isRepeat = isDeepStrictEqual(previous, { ...previous, ...criteria });
+      return isRepeat ? { entryId: previous.id } : refuse({ reason: 'already_queued' });
     }
-    if (earlier) await dropEntry(attempt, earlier.id, 'expired');
+    if (previous) await dropEntry(attempt, previous.id, 'expired');
 
-    const ahead = await call.store.find(waitingEntries(condoId));
     const id = randomUUID();
     putEntry(attempt, {
       id,
       condoId,
       userId,
-      ...wish,
+      ...criteria,
       status: 'waiting',
-      position: ahead.length + 1,
+      position: entriesAhead.length + 1,
       offeredReservationId: null,
       offerExpiresAt: null,
       // Servers' clocks differ a little, and a newcomer never goes ahead of anyone.
-      createdAt: Math.max(attempt.now, (ahead.at(-1)?.createdAt ?? 0) + 1),
-      expiresAt: wish.latestStart + ENTRY_LIFETIME,
+      createdAt: Math.max(attempt.now, (entriesAhead.at(-1)?.createdAt ?? 0) + 1),
+      expiresAt: criteria.latestStart + ENTRY_LIFETIME,
     });
     attempt.put('memberships', { ...membership, queueEntryId: id });
     return { entryId: id };
