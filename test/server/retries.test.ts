@@ -11,16 +11,16 @@ function bookWithOneFailure({ sandbox, ana, c1 }, status, message) {
   return book(sandbox.as(ana.token, server), c1, at('18:00'));
 }
 
-// The SDK retries these by itself, but only when it is allowed more than one attempt.
-const TRANSIENT_ERRORS = {
-  UNAVAILABLE: 'The service is temporarily unavailable.',
-  CANCELLED: 'Call cancelled.',
-  UNKNOWN: 'Stream removed.',
-  UNAUTHENTICATED: 'Request had invalid authentication credentials.',
-  INVALID_ARGUMENT: 'The referenced transaction has expired or is no longer valid.',
-};
+const TRANSIENT_ERRORS = [
+  ['UNAVAILABLE', 'The service is temporarily unavailable.'],
+  ['CANCELLED', 'Call cancelled.'],
+  ['UNKNOWN', 'Stream removed.'],
+  ['UNAUTHENTICATED', 'Request had invalid authentication credentials.'],
+  ['INVALID_ARGUMENT', 'The referenced transaction has expired or is no longer valid.'],
+  ['INVALID_ARGUMENT', 'Transaction is invalid or closed.'],
+];
 
-for (const [status, message] of Object.entries(TRANSIENT_ERRORS)) {
+for (const [status, message] of TRANSIENT_ERRORS) {
   scenario(`a transaction is retried after ${status}: ${message}`, async (world) => {
     expect(await outcome(bookWithOneFailure(world, status, message))).toBe('ok');
   });

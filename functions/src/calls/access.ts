@@ -6,6 +6,7 @@ import { refuse } from '../refuse';
 import type { Call, Token, Visit } from './handler';
 import { runTransaction } from '../engine/work';
 import type { Attempt } from '../store/attempt';
+import type { Key } from '../store/documents';
 import { Store } from '../store/store';
 
 /** The sign-in by code that set the cut-off may fall in the same second. firestore.rules agrees. */
@@ -61,19 +62,21 @@ interface AdminTarget {
 }
 
 /**
- * Refuses unless the caller is an administrator, and makes the commit depend on that role. An
- * action on another member locks the caller's membership, so that many can run concurrently. Any
- * other action may write documents that a rival has locked, so it takes no lock, which could
- * deadlock, and writes the membership back instead.
+ * Refuses unless the caller is an administrator, and makes the commit depend on that role.
+ *
+ * An action on another member locks the caller's membership, so that many can run concurrently. It
+ * passes any other locks that it needs as `lockKeys`, since a second locking read could deadlock.
+ * Other actions write documents that bookings lock, so they write the membership back instead.
  */
 export async function requireAdmin(
   call: Call,
   attempt: Attempt,
   { condoId, userId = call.caller.id }: AdminTarget,
+  lockKeys: readonly Key[] = [],
 ): Promise<void> {
   const key = ownMembership(call, condoId);
   const targetsOtherMember = userId !== call.caller.id;
-  const [stored] = await (targetsOtherMember ? attempt.lock(key) : attempt.watch(key));
+  const [stored] = await (targetsOtherMember ? attempt.lock(key, ...lockKeys) : attempt.watch(key));
   const membership = requireAdminRole(asMember(stored));
   if (!targetsOtherMember) attempt.put('memberships', membership);
 }

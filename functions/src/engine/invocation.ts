@@ -24,7 +24,7 @@ const MAX_CONCURRENT_QUEUES = 16;
 export interface Invocation extends Server {
   /** Held until the end, so that a queue is renumbered once however many of its entries changed. */
   renumberJobs: Job<'renumber_queue'>[];
-  /** Run only by scheduled work: one can reach a whole building, which no caller should wait for. */
+  /** Run only by scheduled work, since one can reach a whole building while a caller waits. */
   announcementJobs: Job<'announce_time'>[];
 }
 

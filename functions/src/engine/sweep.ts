@@ -57,7 +57,7 @@ async function* readDuePages<C extends Timed>(
   }
 }
 
-/** Processes everything that is due and returns the count. Safe to run late, twice or concurrently. */
+/** Processes all due items and returns their count. Safe to run late, twice or concurrently. */
 export async function runSweep(server: Server): Promise<number> {
   const now = server.now();
   const invocation = createInvocation(server);

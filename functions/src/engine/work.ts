@@ -34,11 +34,12 @@ const RETRYABLE_CODES: unknown[] = [
   GrpcStatus.UNAUTHENTICATED,
 ];
 
+/** A transaction that expired, or was aborted during a read, has no error code of its own. */
+const CLOSED_TRANSACTION = /transaction (has expired|is invalid)/i;
+
 function isRetryable(error: unknown): boolean {
   const code = codeOf(error);
-  // Firestore reports an expired transaction under this code, and only the message identifies it.
-  if (code === GrpcStatus.INVALID_ARGUMENT)
-    return String(error).includes('transaction has expired');
+  if (code === GrpcStatus.INVALID_ARGUMENT) return CLOSED_TRANSACTION.test(String(error));
   return RETRYABLE_CODES.includes(code);
 }
 

@@ -16,7 +16,7 @@ export async function membershipOf(attempt: Attempt, condoId: string, userId: st
   return membership ?? refuse({ reason: 'not_found' });
 }
 
-/** For a caller who gives up their own role. One who acts on another member stays an administrator. */
+/** For a caller who gives up their own role. One who acts on another member keeps theirs. */
 export async function requireAnotherAdmin(attempt: Attempt, leaving: Membership): Promise<void> {
   if (!isAdmin(leaving)) return;
   const adminMemberships = await attempt.watchAll(admins(leaving.condoId));

@@ -4,14 +4,19 @@ import { memberKey } from '@domain/model/collections';
 import type { Reservation } from '@domain/model/reservations';
 import type { Instant } from '@domain/time/units';
 
-import { requireAdmin, runAdminTransaction } from '../calls/access';
+import { runAdminTransaction } from '../calls/access';
 import type { Call, Handler } from '../calls/handler';
 import { notify, notifyDriver, slotOf } from '../notices/write';
 import { refuse } from '../refuse';
 import { logActivity, logRemedy } from './activity';
 import { problemId } from './problems';
 import { runTransaction } from '../engine/work';
-import { currentReservation, openLedger, type Ledger } from '../reservations/ledger';
+import {
+  currentReservation,
+  openLedger,
+  requireReservationAdmin,
+  type Ledger,
+} from '../reservations/ledger';
 import { record } from '../reservations/record';
 
 const changeReservationAsAdmin = (
@@ -21,7 +26,7 @@ const changeReservationAsAdmin = (
 ): Promise<void> =>
   runTransaction(call, async (attempt) => {
     const [stored] = await attempt.watch(['reservations', reservationId]);
-    await requireAdmin(call, attempt, stored ?? refuse({ reason: 'not_found' }));
+    await requireReservationAdmin(call, attempt, stored ?? refuse({ reason: 'not_found' }));
     const reservation = await currentReservation(attempt, reservationId);
     await applyChange(await openLedger(attempt, reservation), reservation);
   });

@@ -3,9 +3,15 @@ import { checkInDeadline, isLive } from '@domain/booking/lifecycle';
 import { lasting } from '@domain/time/intervals';
 
 import { cancel } from './cancel';
-import { currentReservation, enforceRules, openLedger, ownReservation } from './ledger';
+import {
+  currentReservation,
+  enforceRules,
+  openLedger,
+  ownReservation,
+  requireReservationAdmin,
+} from './ledger';
 import { draft, record } from './record';
-import { isAdmin, requireAdmin } from '../calls/access';
+import { isAdmin } from '../calls/access';
 import type { Handler } from '../calls/handler';
 import { runTransaction } from '../engine/work';
 import { logRemedy } from '../oversight/activity';
@@ -65,7 +71,7 @@ export const cancelReservation: Handler<'cancelReservation'> = (call, { reservat
   runTransaction(call, async (attempt) => {
     const [stored] = await attempt.watch(['reservations', reservationId]);
     const isOwn = stored?.userId === call.caller.id;
-    if (stored && !isOwn) await requireAdmin(call, attempt, stored);
+    if (stored && !isOwn) await requireReservationAdmin(call, attempt, stored);
 
     const reservation = await currentReservation(attempt, reservationId);
     if (reservation.status === 'cancelled') return;

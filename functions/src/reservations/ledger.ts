@@ -10,6 +10,7 @@ import { overlaps, type Interval } from '@domain/time/intervals';
 import { DAY } from '@domain/time/units';
 import { dayInterval, daysTouched, getDaysTouchedInAnyZone } from '@domain/time/zone';
 
+import { requireAdmin } from '../calls/access';
 import type { Call } from '../calls/handler';
 import { refuse, refuseIf } from '../refuse';
 import { settleFirst } from './overdue';
@@ -49,6 +50,17 @@ function emptyDays({ id: condoId, timeZone }: Condominium, placements: Placement
   return [...new Map(days.map((day) => [day.id, day])).values()];
 }
 
+const getLockKeys = ({ condoId, chargerId }: Placement) =>
+  [
+    ['condominiums', condoId],
+    ['rules', condoId],
+    ['chargers', chargerId],
+  ] as const;
+
+/** `requireAdmin` for a transaction that goes on to open the ledger of `reservation`. */
+export const requireReservationAdmin = (call: Call, attempt: Attempt, reservation: Reservation) =>
+  requireAdmin(call, attempt, reservation, getLockKeys(reservation));
+
 /** The keys of every occupancy document that `placement` can touch, whatever the time zone. */
 const getCandidateOccupancyKeys = (placement: Placement) =>
   getDaysTouchedInAnyZone(withOverstay(placement)).map(
@@ -61,9 +73,9 @@ export async function openLedger(
   placement: Placement,
   previous: Placement = placement,
 ): Promise<Ledger> {
-  const { id, condoId, userId, chargerId } = placement;
+  const { id, condoId, userId } = placement;
   const [[condo, rules, charger], [stored, membership, block, ...storedDays]] = await Promise.all([
-    attempt.lock(['condominiums', condoId], ['rules', condoId], ['chargers', chargerId]),
+    attempt.lock(...getLockKeys(placement)),
     attempt.watch(
       ['reservations', id],
       ['memberships', memberKey(condoId, userId)],

@@ -13,7 +13,7 @@ export const fieldsOf = (document: object) => toStored(document) as Record<strin
 
 /** Typed access to Firestore outside a transaction. */
 export class Store {
-  /** Until `authorization` resolves, no read returns and nothing is written, in a transaction or not. */
+  /** Until `authorization` resolves, no read returns and nothing commits, even in a transaction. */
   constructor(
     readonly db: Firestore,
     readonly authorization: Promise<void> = Promise.resolve(),

@@ -12,7 +12,7 @@ import { Sandbox } from '../../../dev/sandbox/Sandbox';
 import { runSweep } from '../../../functions/src/engine/sweep';
 import { Crash, crashAfterCommits } from '../support/faults';
 import { assertConsistent, dump } from '../support/invariants';
-import { logLockUpgrades } from '../support/locks';
+import { logDeadlockRisks } from '../support/locks';
 
 const timeZone = 'Europe/Oslo';
 /** The clocks go back on the night after. */
@@ -48,7 +48,7 @@ const tolerate = (error) =>
 export async function simulate(seed: number, moveCount: number) {
   const die = dice(seed);
   const sandbox = new Sandbox(FIRST_DAY, `demo-${randomUUID()}`);
-  logLockUpgrades(sandbox.server);
+  logDeadlockRisks(sandbox.server);
   const building = await build(sandbox);
   const load = () => dump(sandbox, { except: ['notifications', 'activity', 'deviceTokens'] });
   const server = () =>

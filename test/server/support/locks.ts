@@ -1,7 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 
 import { interruptedBy, wrapTransactions } from './faults';
-import type { Server } from '../../../functions/src/server';
+import type { Log, Server } from '../../../functions/src/server';
 
 /** Calls `onTimeout` whenever a transaction is aborted because it waited too long for a lock. */
 const observeLockTimeouts = (onTimeout: () => void, server: Server): Server =>
@@ -29,21 +29,30 @@ export async function interleaveCalls(server: Server, { action, rival }) {
   return firstToCommit;
 }
 
-function observeLockUpgrades(transaction, onUpgrade: (path: string) => void) {
+function observeLocks(transaction, log: Log) {
   // A query's lock is recorded under its collection's path.
   const lockedPaths = new Set();
+  let readCount = 0;
+  const countRead = () => {
+    readCount++;
+    if (readCount > 1) log.error('second_locking_read', { lockedPaths: [...lockedPaths] });
+  };
   const wrapWrite =
     (method) =>
     (ref, ...args) => {
-      if (lockedPaths.has(ref.path) || lockedPaths.has(ref.parent.path)) onUpgrade(ref.path);
+      if (lockedPaths.has(ref.path) || lockedPaths.has(ref.parent.path)) {
+        log.error('lock_upgrade', { path: ref.path });
+      }
       return transaction[method](ref, ...args);
     };
   return {
     getAll(...refs) {
+      countRead();
       for (const { path } of refs) lockedPaths.add(path);
       return transaction.getAll(...refs);
     },
     async get(query) {
+      countRead();
       const result = await transaction.get(query);
       for (const { ref } of result.docs) lockedPaths.add(ref.parent.path);
       return result;
@@ -55,10 +64,9 @@ function observeLockUpgrades(transaction, onUpgrade: (path: string) => void) {
   };
 }
 
-/** Logs an error when a transaction writes what it has locked: two such transactions deadlock. */
-export function logLockUpgrades(server: Server): void {
-  const logUpgrade = (path) => server.log.error('lock_upgrade', { path });
+/** Logs an error when a transaction writes what it has locked, or locks in more than one read. */
+export function logDeadlockRisks(server: Server): void {
   server.store = wrapTransactions(server, (decide, run) =>
-    run((transaction) => decide(observeLockUpgrades(transaction, logUpgrade))),
+    run((transaction) => decide(observeLocks(transaction, server.log))),
   ).store;
 }

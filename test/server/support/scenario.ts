@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { memberKey } from '@domain/model/collections';
 
 import { assertConsistent, dump } from './invariants';
-import { logLockUpgrades } from './locks';
+import { logDeadlockRisks } from './locks';
 import { book } from '../../../dev/sandbox/Condo';
 import { Sandbox } from '../../../dev/sandbox/Sandbox';
 import { having } from '../../../functions/src/store/queries';
@@ -11,7 +11,7 @@ import { smallBuilding } from '../../support/building';
 import { at } from '../../support/time';
 
 async function buildWorld(sandbox: Sandbox) {
-  logLockUpgrades(sandbox.server);
+  logDeadlockRisks(sandbox.server);
   const { store } = sandbox.server;
   const pushes = [];
   sandbox.server.push = {
@@ -72,7 +72,7 @@ export const newWorld = (projectId = `demo-${randomUUID()}`) =>
 
 /**
  * A test in a small building of its own, at 09:00 on Tuesday. Afterwards the stored data has to be
- * consistent, and the server must have logged no error and upgraded no lock.
+ * consistent, and the server must have logged no error and risked no deadlock.
  */
 export function scenario(name: string, body: (world: World) => Promise<void>) {
   test(name, async () => {
