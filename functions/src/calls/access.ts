@@ -7,34 +7,22 @@ import type { Call, Token, Visit } from './handler';
 import { runTransaction } from '../engine/work';
 import type { Attempt } from '../store/attempt';
 import type { Key } from '../store/documents';
-import { Store } from '../store/store';
 
 /** The sign-in by code that set the cut-off may fall in the same second. firestore.rules agrees. */
 export const isCurrentSession = (token: Token, { sessionCutoff }: User): boolean =>
   token.auth_time > sessionCutoff ||
   (token.auth_time === sessionCutoff && token.firebase.sign_in_provider === 'custom');
 
-async function verifyProfile(store: Store, token: Token): Promise<void> {
-  const [user] = await store.get(['users', token.uid]);
-  if (user && !isCurrentSession(token, user)) refuse({ reason: 'signed_out' });
-  if (!user?.name) refuse({ reason: 'no_profile' });
-}
-
-/**
- * Restricts `handler` to callers with a profile and a current session. To save a round trip, the
- * handler starts during that check, on a store that withholds every read and write until it passes.
- */
+/** Restricts `handler` to callers with a profile and a current session. */
 export function requireProfile<Request, Reply>(
   handler: (call: Call, request: Request) => Promise<Reply>,
 ) {
   return async (visit: Visit, request: Request): Promise<Reply> => {
     const token = visit.token ?? refuse({ reason: 'signed_out' });
-    const store = new Store(visit.store.db, verifyProfile(visit.store, token));
-    const reply = handler({ ...visit, store, caller: { id: token.uid } }, request);
-    // The handler rolls back before a refusal is sent, since an instance gets no CPU afterwards.
-    await Promise.allSettled([reply, store.authorization]);
-    await store.authorization;
-    return reply;
+    const [caller] = await visit.store.get(['users', token.uid]);
+    if (caller && !isCurrentSession(token, caller)) refuse({ reason: 'signed_out' });
+    if (!caller?.name) refuse({ reason: 'no_profile' });
+    return handler({ ...visit, caller }, request);
   };
 }
 

@@ -16,9 +16,9 @@ export interface Origin {
 
 export type Visit = Work & Origin;
 
-/** A call whose `store` works only if the caller has a profile and a current session. */
+/** A call by someone with a profile and a session that still counts. */
 export interface Call extends Visit {
-  caller: Pick<User, 'id'>;
+  caller: User;
 }
 
 export type Handler<N extends CallableName, Context = Call> = (

@@ -51,7 +51,6 @@ export async function runTransaction<T>(work: Work, decide: (attempt: Attempt) =
         async (transaction) => {
           const attempt = new Attempt(work.store, transaction, work.now());
           const result = await decide(attempt);
-          await work.store.authorization;
           attempt.flush();
           return { attempt, result };
         },

@@ -25,21 +25,21 @@ export class Attempt {
 
   /** Locks are shared, so two attempts that lock a document and then write it would deadlock. */
   lock<const Keys extends readonly Key[]>(...keys: Keys): Promise<Found<Keys>> {
-    return this.readDocuments(this.transaction, keys);
+    return this.read(this.transaction, keys);
   }
 
   /** One call's documents agree with each other. The commit depends on those that it writes. */
   watch<const Keys extends readonly Key[]>(...keys: Keys): Promise<Found<Keys>> {
-    return this.readDocuments(this.store.db, keys);
+    return this.read(this.store.db, keys);
   }
 
   async lockAll<C extends Collection>(query: Query<C>): Promise<Stored[C][]> {
-    const { docs } = await this.store.guardRead(this.transaction.get(this.store.compile(query)));
+    const { docs } = await this.transaction.get(this.store.compile(query));
     return this.remember(docs).map(dataOf<Stored[C]>);
   }
 
   async watchAll<C extends Collection>(query: Query<C>): Promise<Stored[C][]> {
-    const { docs } = await this.store.guardRead(this.store.compile(query).get());
+    const { docs } = await this.store.compile(query).get();
     return this.remember(docs).map(dataOf<Stored[C]>);
   }
 
@@ -78,10 +78,10 @@ export class Attempt {
     }
   }
 
-  private async readDocuments<Keys extends readonly Key[]>(reader: Reader, keys: Keys) {
+  private async read<Keys extends readonly Key[]>(reader: Reader, keys: Keys) {
     const refs = keys.map((key) => this.store.ref(key));
     const unread = refs.filter(({ path }) => !this.snapshots.has(path));
-    if (unread.length > 0) this.remember(await this.store.guardRead(reader.getAll(...unread)));
+    if (unread.length > 0) this.remember(await reader.getAll(...unread));
     return refs.flatMap(({ path }) => this.snapshots.get(path) ?? []).map(dataOf) as Found<Keys>;
   }
 

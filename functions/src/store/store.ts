@@ -13,17 +13,7 @@ export const fieldsOf = (document: object) => toStored(document) as Record<strin
 
 /** Typed access to Firestore outside a transaction. */
 export class Store {
-  /** Until `authorization` resolves, no read returns and nothing commits, even in a transaction. */
-  constructor(
-    readonly db: Firestore,
-    readonly authorization: Promise<void> = Promise.resolve(),
-  ) {}
-
-  /** Withholds the result of `read`, which is already in flight, until `authorization` resolves. */
-  async guardRead<T>(read: Promise<T>): Promise<T> {
-    const [result] = await Promise.all([read, this.authorization]);
-    return result;
-  }
+  constructor(readonly db: Firestore) {}
 
   ref([collection, id]: Key) {
     return this.db.collection(collection).doc(id);
@@ -44,18 +34,16 @@ export class Store {
   }
 
   async get<const Keys extends readonly Key[]>(...keys: Keys): Promise<Found<Keys>> {
-    const refs = keys.map((key) => this.ref(key));
-    const snapshots = refs.length > 0 ? await this.guardRead(this.db.getAll(...refs)) : [];
+    const snapshots = keys.length ? await this.db.getAll(...keys.map((key) => this.ref(key))) : [];
     return snapshots.map(dataOf) as Found<Keys>;
   }
 
   async find<C extends Collection>(query: Query<C>): Promise<Stored[C][]> {
-    const { docs } = await this.guardRead(this.compile(query).get());
+    const { docs } = await this.compile(query).get();
     return docs.map(dataOf<Stored[C]>);
   }
 
   async delete(keys: readonly Key[]): Promise<void> {
-    await this.authorization;
     for (let offset = 0; offset < keys.length; offset += BATCH_SIZE) {
       const batch = this.db.batch();
       for (const key of keys.slice(offset, offset + BATCH_SIZE)) batch.delete(this.ref(key));
@@ -64,27 +52,25 @@ export class Store {
   }
 
   deleteAll<C extends Collection>(query: Query<C>): Promise<void> {
-    return this.writeInBatches(query, (batch, ref) => batch.delete(ref));
+    return this.drain(query, (batch, ref) => batch.delete(ref));
   }
 
   /** `changes` has to take each document out of the query's result. */
   updateAll<C extends Collection>(query: Query<C>, changes: Partial<Stored[C]>): Promise<void> {
-    return this.writeInBatches(query, (batch, ref) => batch.update(ref, fieldsOf(changes)));
+    return this.drain(query, (batch, ref) => batch.update(ref, fieldsOf(changes)));
   }
 
-  private async writeInBatches<C extends Collection>(
+  private async drain<C extends Collection>(
     query: Query<C>,
     write: (batch: FirebaseFirestore.WriteBatch, ref: FirebaseFirestore.DocumentReference) => void,
   ): Promise<void> {
-    const { docs } = await this.guardRead(
-      this.compile({ ...query, limit: BATCH_SIZE })
-        .select()
-        .get(),
-    );
+    const { docs } = await this.compile({ ...query, limit: BATCH_SIZE })
+      .select()
+      .get();
     if (docs.length === 0) return;
     const batch = this.db.batch();
     for (const { ref } of docs) write(batch, ref);
     await batch.commit();
-    if (docs.length === BATCH_SIZE) await this.writeInBatches(query, write);
+    if (docs.length === BATCH_SIZE) await this.drain(query, write);
   }
 }
