@@ -1,4 +1,4 @@
-import { book } from '../../dev/sandbox/Condo';
+import { Condo, book } from '../../dev/sandbox/Condo';
 import { runSweep } from '../../functions/src/engine/sweep';
 import { at, justBefore } from '../support/time';
 import { interruptedBy } from './support/faults';
@@ -85,7 +85,7 @@ for (const [callable, subject] of [
     const { sandbox, helena, ana, c1, all } = world;
     await interleaveCalls(sandbox.server, {
       action: (server) => book(sandbox.as(ana.token, server), c1, at('18:00')),
-      rival: (server) =>
+      concurrentAction: (server) =>
         sandbox.as(helena.token, server).call(callable, { ...world[subject], active: false }),
     });
     expect(await all('reservations')).toMatchObject([
@@ -154,7 +154,7 @@ for (const [callable, setUpReservation] of Object.entries(RESERVATION_SETUPS)) {
     const request = { ...(await setUpReservation(world)), reason: 'Works' };
     const firstToCommit = await interleaveCalls(sandbox.server, {
       action: (server) => sandbox.as(bruno.token, server).call(callable, request),
-      rival: (server) =>
+      concurrentAction: (server) =>
         sandbox.as(helena.token, server).call('setRole', { ...about(bruno), role: 'member' }),
     });
     expect(firstToCommit).toBe('action');
@@ -179,5 +179,17 @@ scenario(
     const admin = sandbox.as(helena.token, interruptedBy(addAndBook, sandbox.server));
     await admin.call('saveStation', { ...station, active: false });
     expect(await all('reservations')).toMatchObject([{ status: 'cancelled' }]);
+  },
+);
+
+scenario(
+  'closing a condominium is refused after a concurrent approval',
+  async ({ sandbox, ana, bruno }) => {
+    const { condoId, inviteCode } = await Condo.register(ana);
+    await bruno.call('joinWithCode', { code: inviteCode });
+    const approveBruno = () =>
+      ana.call('decideMembership', { condoId, userId: bruno.uid, decision: 'approve' });
+    const admin = sandbox.as(ana.token, interruptedBy(approveBruno, sandbox.server));
+    expect(await outcome(admin.call('closeCondominium', { condoId }))).toBe('others_remain');
   },
 );

@@ -9,7 +9,7 @@ import { leaveJob, runTransaction } from '../engine/work';
 import { issueInviteCode, newMembership } from '../members/joining';
 import { refuse } from '../refuse';
 import { digest } from '../store/ids';
-import { having, twoMembers } from '../store/queries';
+import { getJoinRequestsQuery, having, twoMembers } from '../store/queries';
 
 export const registerCondominium: Handler<'registerCondominium'> = (call, request) =>
   runTransaction(call, async (attempt) => {
@@ -57,9 +57,11 @@ export const registerCondominium: Handler<'registerCondominium'> = (call, reques
 
 export const closeCondominium: Handler<'closeCondominium'> = (call, { condoId }) =>
   runAdminTransaction(call, { condoId }, async (attempt) => {
-    const [own, another] = await attempt.watchAll(twoMembers(condoId));
-    if (another) refuse({ reason: 'others_remain' });
-    if (own) attempt.remove('memberships', own.id);
+    // Removing the pending memberships makes the commit fail if one is approved concurrently.
+    const pending = await attempt.watchAll(getJoinRequestsQuery(condoId));
+    const approved = await attempt.watchAll(twoMembers(condoId));
+    if (approved.length > 1) refuse({ reason: 'others_remain' });
+    for (const { id } of [...pending, ...approved]) attempt.remove('memberships', id);
     attempt.remove('condominiums', condoId);
     leaveJob(attempt, { kind: 'erase_condominium', condoId });
   });

@@ -20,6 +20,14 @@ export const admins = (condoId: string): Query<'memberships'> => ({
   ],
 });
 
+export const getJoinRequestsQuery = (condoId: string): Query<'memberships'> => ({
+  collection: 'memberships',
+  where: [
+    ['condoId', '==', condoId],
+    ['status', '==', 'pending'],
+  ],
+});
+
 export const twoMembers = (condoId: string): Query<'memberships'> => ({
   collection: 'memberships',
   where: [

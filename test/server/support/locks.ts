@@ -13,19 +13,19 @@ const observeLockTimeouts = (onTimeout: () => void, server: Server): Server =>
   );
 
 /**
- * Pauses `action` before its first commit until `rival` has finished or has timed out on a lock.
+ * Pauses `action` before its first commit until `concurrentAction` has finished or has timed out on a lock.
  * Resolves when both have finished, with the one that was able to commit first.
  */
-export async function interleaveCalls(server: Server, { action, rival }) {
-  let firstToCommit, rivalCompletion;
-  const runRival = async () => {
+export async function interleaveCalls(server: Server, { action, concurrentAction }) {
+  let firstToCommit, concurrentResult;
+  const runConcurrentAction = async () => {
     firstToCommit = await new Promise((resolve, reject) => {
-      rivalCompletion = rival(observeLockTimeouts(() => resolve('action'), server));
-      rivalCompletion.then(() => resolve('rival'), reject);
+      concurrentResult = concurrentAction(observeLockTimeouts(() => resolve('action'), server));
+      concurrentResult.then(() => resolve('concurrentAction'), reject);
     });
   };
-  await action(interruptedBy(runRival, server));
-  await rivalCompletion;
+  await action(interruptedBy(runConcurrentAction, server));
+  await concurrentResult;
   return firstToCommit;
 }
 
