@@ -22,26 +22,26 @@ export function useBookingRequest(
 ) {
   const reservations = useMyReservations().data;
   const getRequestId = useRequestIds();
-  const pendingKey = useRef<string | null>(null);
+  const sentKeys = useRef(new Set<string>());
 
   function completeBooking(reservationId: string): void {
-    if (pendingKey.current === null) return;
-    pendingKey.current = null;
+    if (sentKeys.current.size === 0) return;
+    sentKeys.current.clear();
     confirmByTouch();
     onBooked(reservationId);
   }
 
   const onReservationListed = useEffectEvent(completeBooking);
   useEffect(() => {
-    const reservation = reservations?.find(
-      (each) => getSelectionKey({ ...each, durationMin: minutesOf(each) }) === pendingKey.current,
+    const reservation = reservations?.find((each) =>
+      sentKeys.current.has(getSelectionKey({ ...each, durationMin: minutesOf(each) })),
     );
     if (reservation) onReservationListed(reservation.id);
   }, [reservations]);
 
   return useAction(async (selection: Selection) => {
     const selectionKey = getSelectionKey(selection);
-    pendingKey.current = selectionKey;
+    sentKeys.current.add(selectionKey);
     const { reservationId } = await sendRequest(selection, getRequestId(selectionKey));
     completeBooking(reservationId);
   });

@@ -10,8 +10,14 @@ export function useRefresh() {
   const announce = useAnnounce();
   const refresh = useAction(async () => {
     setServerNow((await call('serverTime', {})).now);
-    await database.reconnect();
     feeds.restartAll();
   });
-  return { refreshing: refresh.pending, onRefresh: () => void refresh.run().then(announce) };
+
+  function onRefresh(): void {
+    // Outside the action, which does not run while the app counts as offline.
+    void database.reconnect();
+    void refresh.run().then(announce);
+  }
+
+  return { refreshing: refresh.pending, onRefresh };
 }

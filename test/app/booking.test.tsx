@@ -58,6 +58,18 @@ test('a retry after a lost reply repeats the request id', async () => {
   expect(changed.requestId).not.toBe(first.requestId);
 });
 
+test('a booking whose reply was lost completes even after another selection was sent', async () => {
+  const { database } = await launch({
+    replies: { createReservation: refusing({ reason: 'no_reply' }) },
+  });
+  await press(FREE_RANGE);
+  await press('Confirm reservation');
+  await press('2 h', 'radio');
+  await press('Confirm reservation');
+  await settle(() => database.put('reservations', aReservation(at('14:30'), 60)));
+  expect(screen.getByRole('heading', { name: 'Reservation' })).toBeOnTheScreen();
+});
+
 test('the grid follows the server’s clock when the phone’s is wrong', async () => {
   await launch({ replies: { serverTime: () => ({ now: Date.now() + 3 * HOUR }) } });
   expect(screen.getByRole('button', { name: 'Bay A1, free, 17:30 to midnight' })).toBeOnTheScreen();

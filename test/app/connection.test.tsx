@@ -54,6 +54,13 @@ describe('an unreachable server', () => {
     expect(database.reconnect).toHaveBeenCalledTimes(2);
   });
 
+  test('is retried on a refresh', async () => {
+    const database = await launchAndDisconnect();
+    await passTime(5 * SECOND);
+    await press('Refresh');
+    expect(database.reconnect).toHaveBeenCalledTimes(2);
+  });
+
   test('counts as online once it responds', async () => {
     const database = await launchAndDisconnect();
     await passTime(5 * SECOND);
