@@ -44,7 +44,10 @@ export function createLazyModule<Module>(importModule: () => Promise<Module>) {
     return function LazyComponent(props) {
       const state = useStore(store);
       const isOffline = useOffline();
-      useEffect(loadModule, [isOffline]);
+      useEffect(() => {
+        // The first import also runs offline, since a phone has every module in its bundle.
+        if (!isOffline || !store.getState().failed) loadModule();
+      }, [isOffline]);
       if (!state.data) return renderFallback({ ...state, retry: loadModule });
 
       const Component = state.data[exportName] as ComponentType<object>;

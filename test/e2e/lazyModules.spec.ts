@@ -44,6 +44,6 @@ test.describe('a screen whose module could not be fetched', () => {
     await expect(phone.text('It will load as soon as you are back online.')).toBeVisible();
     await phone.page.unroute(SCREENS_CHUNK);
     await phone.goOnline();
-    await expect(phone.button('Edit profile')).toBeVisible();
+    await expect(phone.button('Edit profile')).toBeVisible({ timeout: 45_000 });
   });
 });

@@ -1,7 +1,7 @@
 import { book } from '../../dev/sandbox/Condo';
 import { runSweep } from '../../functions/src/engine/sweep';
 import { at, justBefore } from '../support/time';
-import { crashAfterCommits, interruptedBy } from './support/faults';
+import { addTransactionBarrier, crashAfterCommits, interruptedBy } from './support/faults';
 import { outcome, outcomes, refusal, scenario } from './support/scenario';
 
 /** Ana holds Bay A1 at 18:00, and that many members wait for exactly that hour. */
@@ -240,11 +240,12 @@ scenario(
   async ({ sandbox, ana, bruno, c1, queue, entry, newMembers }) => {
     await book(ana, c1, at('10:00'), 120);
     const his = await queue(bruno, '11:00');
-    const rivals = await newMembers(4);
+    const members = await newMembers(4);
     sandbox.now = at('10:15');
-    expect(await outcomes(rivals.map((rival) => book(rival, c1, at('10:15'))))).toEqual(
-      Array(4).fill('overlap'),
-    );
+    // Every booking reads the overdue reservation before any of them settles it.
+    const server = addTransactionBarrier(members.length, sandbox.server);
+    const bookings = members.map(({ token }) => book(sandbox.as(token, server), c1, at('10:15')));
+    expect(await outcomes(bookings)).toEqual(Array(4).fill('overlap'));
     expect(await entry(his)).toMatchObject({ status: 'offered' });
   },
 );

@@ -47,18 +47,22 @@ const tolerate = (error) =>
  */
 export async function simulate(seed: number, moveCount: number) {
   const die = dice(seed);
+  // Faults are drawn in an order that races decide, so they must not advance the moves' generator.
+  const faultRandom = dice(seed + 1);
   const sandbox = new Sandbox(FIRST_DAY, `demo-${randomUUID()}`);
   logDeadlockRisks(sandbox.server);
   const building = await build(sandbox);
   const load = () => dump(sandbox, { except: ['notifications', 'activity', 'deviceTokens'] });
   const server = () =>
-    die.chance(0.15) ? crashAfterCommits(die.between(1, 3), sandbox.server) : sandbox.server;
+    faultRandom.chance(0.15)
+      ? crashAfterCommits(faultRandom.between(1, 3), sandbox.server)
+      : sandbox.server;
 
   const pushed = [];
-  const unreliably = async () => assert.ok(die.chance(0.8), 'The sender is down');
-  sandbox.server.mail = { send: unreliably };
+  const failRandomly = async () => assert.ok(faultRandom.chance(0.8), 'The sender is down');
+  sandbox.server.mail = { send: failRandomly };
   sandbox.server.push = {
-    send: (_, { id, topic }) => pushed.push(`${topic} ${id}`) && unreliably(),
+    send: (_, { id, topic }) => pushed.push(`${topic} ${id}`) && failRandomly(),
   };
 
   const successes = {};

@@ -45,3 +45,17 @@ export function interruptedBy(interruption: () => unknown, server: Server): Serv
     }),
   );
 }
+
+/** Delays the results of the first `count` transactions until all of them have run. */
+export function addTransactionBarrier(count: number, server: Server): Server {
+  let remainingCount = count;
+  let releaseBarrier;
+  const barrier = new Promise((resolve) => (releaseBarrier = resolve));
+  return wrapTransactions(server, (decide, run) =>
+    run(decide).finally(() => {
+      remainingCount--;
+      if (remainingCount === 0) releaseBarrier();
+      return barrier;
+    }),
+  );
+}
