@@ -1,4 +1,4 @@
-// Ana's history. She is the main test login, so it is planned and not left to chance.
+// Ana's history. She is the main test login, so it is deterministic.
 import type { Visit } from './story';
 import type { Dice } from '../sandbox/habits';
 
@@ -12,7 +12,7 @@ const WEEKLY_CHARGES: Record<number, { startMin: number; durationMin: number; us
   };
 
 /** By the number of days ago. The no-show is too old to count toward a block. */
-const EXCEPTIONS: Record<number, Partial<Visit>> = {
+const VISIT_OVERRIDES: Record<number, Partial<Visit>> = {
   3: { kWh: undefined },
   4: { leaves: 12 },
   10: { arrives: 9 },
@@ -35,6 +35,6 @@ export function planRoutineCharge(daysAgo: number, { between }: Dice) {
     leaves: between(-9, -1),
     kWh: (usualKwh * 10 + between(-30, 30)) / 10,
     hasReminders: daysAgo <= REMINDER_DAYS,
-    ...EXCEPTIONS[daysAgo],
+    ...VISIT_OVERRIDES[daysAgo],
   };
 }

@@ -72,7 +72,7 @@ export interface Membership extends Pick<User, 'name' | 'email' | 'emailConfirme
   lastConnector: Connector | null;
   lastDurationMin: number | null;
   queueEntryId: string | null;
-  /** Time that the member gave up, which is never announced to them. Absent until they book. */
+  /** Time that the member freed, which is never announced to them. Absent until they book. */
   freedIntervals?: FreedInterval[];
   lastOpportunityDay: Day | null;
   /** Moves to the next midnight once the day's opportunity notices are used up. */

@@ -34,7 +34,7 @@ export function findOpportunity(
   );
 }
 
-/** Whether the member gave up any part of `interval`, however many offers it has been in since. */
+/** Whether the member freed any part of `interval`, however many offers it has been in since. */
 export const hasFreedInterval = (
   { freedIntervals = [] }: Membership,
   interval: FreedInterval,

@@ -15,7 +15,7 @@ const DURATIONS = { done: 3 * SECOND, notice: 6 * SECOND, failed: 6 * SECOND };
 
 const useModalHostCount = create(() => 0);
 
-/** Renders the toast above the tab bar, the footers and the keyboard, and hides it on time. */
+/** Renders the toast above the tab bar, the footers and the keyboard, for `DURATIONS[kind]`. */
 export function ToastHost() {
   const { toast } = useToast();
   const isCoveredByModal = useModalHostCount((count) => count > 0 && toast !== null);

@@ -109,7 +109,7 @@ describe('whoever a callable is not for', () => {
   });
 });
 
-const WITHOUT_PROFILE = [
+const CALLABLES_WITHOUT_PROFILE = [
   'serverTime',
   'requestEmailCode',
   'verifyEmailCode',
@@ -130,7 +130,9 @@ for (const [reason, profileChanges] of Object.entries(INVALID_PROFILES)) {
       for (const { uid } of [helena, ana])
         await sandbox.server.store.ref(['users', uid]).update(profileChanges);
       const before = await snapshot(sandbox);
-      for (const name of Object.keys(ACCESS).filter((each) => !WITHOUT_PROFILE.includes(each))) {
+      for (const name of Object.keys(ACCESS).filter(
+        (each) => !CALLABLES_WITHOUT_PROFILE.includes(each),
+      )) {
         for (const caller of [helena, ana]) {
           expect([name, await outcome(caller.call(name, requestFor(name)))]).toEqual([
             name,

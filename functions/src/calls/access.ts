@@ -54,7 +54,7 @@ interface AdminTarget {
  *
  * An action on another member locks the caller's membership, so that many can run concurrently. It
  * passes any other locks that it needs as `lockKeys`, since a second locking read could deadlock.
- * Other actions write documents that bookings lock, so they write the membership back instead.
+ * Other actions may write documents that bookings lock, so they write the membership back instead.
  */
 export async function requireAdmin(
   call: Call,

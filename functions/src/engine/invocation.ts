@@ -59,7 +59,7 @@ export function runJob<K extends keyof Tasks>(
   });
 }
 
-/** Adds the jobs that wait to `invocation`'s lists, and returns those to run now. */
+/** Defers `renumber_queue` and `announce_time` jobs, and returns the other due `jobs`. */
 export function deferJobs(invocation: Invocation, jobs: readonly Job[]): Job[] {
   const immediateJobs: Job[] = [];
   for (const job of jobs) {

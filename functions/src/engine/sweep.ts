@@ -61,7 +61,7 @@ async function* readDuePages<C extends Timed>(
 export async function runSweep(server: Server): Promise<number> {
   const now = server.now();
   const invocation = createInvocation(server);
-  const counts = { jobs: 0, reservations: 0, entries: 0, announcements: 0 };
+  const processedCounts = { jobs: 0, reservations: 0, entries: 0, announcements: 0 };
   const runJobs = (jobs: readonly Job[]) =>
     runStep(server, jobs, {
       collection: 'jobs',
@@ -72,26 +72,26 @@ export async function runSweep(server: Server): Promise<number> {
   // In this order, a pending cancellation prevents a no-show, an entry is offered the time freed at
   // its deadline before it expires, and no deadline waits for an announcement.
   for await (const jobs of readDuePages(server, 'jobs', now)) {
-    counts.jobs += await runJobs(deferJobs(invocation, jobs));
+    processedCounts.jobs += await runJobs(deferJobs(invocation, jobs));
   }
   for await (const reservations of readDuePages(server, 'reservations', now)) {
-    counts.reservations += await runStep(server, reservations, {
+    processedCounts.reservations += await runStep(server, reservations, {
       collection: 'reservations',
       getPartitionKey: ({ chargerId }) => chargerId,
       processItem: ({ id }) => runAction(invocation, (work) => settle(work, id)),
     });
   }
   for await (const entries of readDuePages(server, 'queueEntries', now)) {
-    counts.entries += await runStep(server, entries, {
+    processedCounts.entries += await runStep(server, entries, {
       collection: 'queueEntries',
       getPartitionKey: ({ condoId }) => condoId,
       processItem: ({ id }) => runAction(invocation, (work) => expireEntry(work, id)),
     });
   }
   await runRenumberJobs(invocation);
-  counts.announcements = await runJobs(invocation.announcementJobs);
+  processedCounts.announcements = await runJobs(invocation.announcementJobs);
 
-  const total = Object.values(counts).reduce((sum, count) => sum + count);
-  if (total > 0) server.log.info('swept', counts);
+  const total = Object.values(processedCounts).reduce((sum, count) => sum + count);
+  if (total > 0) server.log.info('swept', processedCounts);
   return total;
 }

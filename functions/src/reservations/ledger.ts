@@ -67,7 +67,7 @@ const getCandidateOccupancyKeys = (placement: Placement) =>
     (day) => ['occupancy', occupancyKey(placement.chargerId, day)] as const,
   );
 
-/** Reads it in one round trip. `previous` is the stored placement, if the change moves it. */
+/** Reads the ledger of `placement`. `previous` is the stored placement, if the change moves it. */
 export async function openLedger(
   attempt: Attempt,
   placement: Placement,

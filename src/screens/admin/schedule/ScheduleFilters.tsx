@@ -17,7 +17,6 @@ import { useWords } from '@/i18n/Words';
 import { ChargerPickerSheet } from '@/screens/common/ChargerPickerSheet';
 import { ZoneNote } from '@/screens/common/StandingNotes';
 
-
 interface ScheduleFiltersProps {
   filter: ScheduleFilter;
   onChange(changes: Partial<ScheduleFilter>): void;
