@@ -94,3 +94,13 @@ test('a new account, a crash and an interrupted deletion', async ({ phone, sandb
   await phone.button(t('profile.delete.finish')).click();
   await phone.capture('deletion-running');
 });
+
+test('a push that arrives while a sheet is open', async ({ phone, building }) => {
+  const { ana, helena, condoId, c1 } = building;
+  const reservation = await book(ana, c1, at('Wed 18:00'));
+  await Promise.all([phone.page.waitForResponse(/registerDevice$/), phone.launchAs(ana, condoId)]);
+  await phone.button(`15:00, ${phone.t('common.cell.free')}`).click();
+  await callAs(helena, 'cancelReservation', { ...reservation, reason: 'Floor painting' });
+  await expect(phone.button(/Floor painting/)).toBeVisible();
+  await phone.capture('push-over-sheet');
+});

@@ -22,7 +22,7 @@ command(async () => {
   for (let run = 0; run * MOVES_PER_BUILDING < Number(moves); run++) {
     try {
       const { successes, days } = await simulate(Number(seed) + run, MOVES_PER_BUILDING);
-      const { createReservation, checkIn, acceptOffer } = successes;
+      const { createReservation = 0, checkIn = 0, acceptOffer = 0 } = successes;
       console.log(
         `Seed ${Number(seed) + run}: ${days} days, ${createReservation} bookings, ${checkIn} check-ins, ${acceptOffer} accepted offers`,
       );
