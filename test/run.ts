@@ -11,15 +11,20 @@ const PHONE_ZONES = ['America/New_York', 'Asia/Tokyo', 'Australia/Lord_Howe'];
 const [chosen, ...rest] = process.argv.slice(2);
 
 let backend;
-const needBackend = () =>
-  (backend ??= startBackend({ functions: chosen === 'server' ? 'none' : 'shared' }));
+
+/** Chooses the ports right before binding them, since another run may take them in the meantime. */
+function ensureBackend() {
+  const functions = chosen === 'server' ? 'none' : 'shared';
+  backend ??= moveToFreePorts().then(() => startBackend({ functions }));
+  return backend;
+}
 
 const jest = (projects: string[], env = {}) =>
   run('jest', [...rest, '--selectProjects', ...projects], { env });
 
 async function needApp() {
   findChromium();
-  await Promise.all([needBackend(), exportWeb()]);
+  await Promise.all([ensureBackend(), exportWeb()]);
   await serveWeb();
 }
 
@@ -33,7 +38,7 @@ const SUITES = {
     for (const TZ of PHONE_ZONES) await jest(['domain'], { TZ });
   },
   app: () => jest(['ios', 'android']),
-  server: () => needBackend().then(() => jest(['server'])),
+  server: () => ensureBackend().then(() => jest(['server'])),
   e2e: () => playwright('e2e'),
 };
 
@@ -44,7 +49,7 @@ const OTHERS = {
     await needApp();
     console.log(`Ready. Run tests with PLUGTURN_PORT_OFFSET=${process.env.PLUGTURN_PORT_OFFSET}.`);
     await (
-      await needBackend()
+      await ensureBackend()
     ).stopped;
   },
 };
@@ -53,6 +58,5 @@ command(async () => {
   const known = { ...SUITES, ...OTHERS };
   if (chosen && !known[chosen])
     throw new Obstacle(`Choose one of: ${Object.keys(known).join(', ')}.`);
-  await moveToFreePorts();
   for (const suite of chosen ? [known[chosen]] : Object.values(SUITES)) await suite();
 });
