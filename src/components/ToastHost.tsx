@@ -18,7 +18,7 @@ const useModalHostCount = create(() => 0);
 /** Renders the toast above the tab bar, the footers and the keyboard, for `DURATIONS[kind]`. */
 export function ToastHost() {
   const { toast } = useToast();
-  const isCoveredByModal = useModalHostCount((count) => count > 0 && toast !== null);
+  const isCoveredByModal = useModalHostCount((count) => count > 0);
   const marginBottom = useSafeAreaInsets().bottom + size.tabBar + space[8];
   useSpoken(toast ? getToastLabel(toast) : undefined);
 
