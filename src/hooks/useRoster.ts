@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { splitIntoBatches } from '@domain/batches';
 import { LIMITS } from '@domain/contract/fields';
 import { RESERVATION_STATUSES } from '@domain/model/reservations';
 import type { Instant } from '@domain/time/units';
@@ -37,13 +38,12 @@ export function useBlocks(): ReadonlyMap<string, Instant> {
   }, [blocks, now]);
 }
 
-/** Takes any number of people, in as many calls as that needs. */
+/** Approves `allUserIds`, in calls of at most `LIMITS.approvalsAtOnce`. */
 export function useApproveMembers() {
   const { call } = useServices();
   const condoId = useBuilding().condo.id;
-  return useAction(async (everyone: readonly string[]) => {
-    for (let done = 0; done < everyone.length; done += LIMITS.approvalsAtOnce) {
-      const userIds = everyone.slice(done, done + LIMITS.approvalsAtOnce);
+  return useAction(async (allUserIds: readonly string[]) => {
+    for (const userIds of splitIntoBatches(allUserIds, LIMITS.approvalsAtOnce)) {
       await call('approveMembers', { condoId, userIds });
     }
   });

@@ -1,3 +1,5 @@
+import { splitIntoBatches } from '@domain/batches';
+
 import { runTransaction, type Work } from '../engine/work';
 import type { Task } from '../store/documents';
 import { having } from '../store/queries';
@@ -31,8 +33,7 @@ export async function eraseCondominium({ store }: Work, { condoId }: Task<'erase
 /** The picker shows a condominium from the membership alone, even to someone still waiting. */
 export async function renameInMemberships(work: Work, { condoId }: Task<'rename_condominium'>) {
   const roster = await work.store.find(having('memberships', 'condoId', condoId));
-  for (let from = 0; from < roster.length; from += MEMBERSHIPS_PER_COMMIT) {
-    const batch = roster.slice(from, from + MEMBERSHIPS_PER_COMMIT);
+  for (const batch of splitIntoBatches(roster, MEMBERSHIPS_PER_COMMIT)) {
     await runTransaction(work, async (attempt) => {
       const [condo] = await attempt.lock(['condominiums', condoId]);
       if (!condo) return;

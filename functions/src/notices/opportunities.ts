@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@domain/batches';
 import { spansIn } from '@domain/booking/availability';
 import { findBreach } from '@domain/booking/checks';
 import type { Membership } from '@domain/model/people';
@@ -48,8 +49,7 @@ export async function announceTime(work: Work, job: Job<'announce_time'>): Promi
   });
 
   const recipients = candidates.filter(isRecipient);
-  for (let from = 0; from < recipients.length; from += MEMBERS_PER_COMMIT) {
-    const batch = recipients.slice(from, from + MEMBERS_PER_COMMIT);
+  for (const batch of splitIntoBatches(recipients, MEMBERS_PER_COMMIT)) {
     await runTransaction(work, async (attempt) => {
       const members = await attempt.watch(...batch.map(({ id }) => ['memberships', id] as const));
       const sentNotices = await attempt.watch(

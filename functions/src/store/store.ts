@@ -1,5 +1,6 @@
 import { FieldPath, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
 
+import { splitIntoBatches } from '@domain/batches';
 import { fromStored, toStored } from '@domain/model/timestamps';
 
 import type { Collection, Found, Key, Query, Stored } from './documents';
@@ -44,9 +45,9 @@ export class Store {
   }
 
   async delete(keys: readonly Key[]): Promise<void> {
-    for (let offset = 0; offset < keys.length; offset += BATCH_SIZE) {
+    for (const batchKeys of splitIntoBatches(keys, BATCH_SIZE)) {
       const batch = this.db.batch();
-      for (const key of keys.slice(offset, offset + BATCH_SIZE)) batch.delete(this.ref(key));
+      for (const key of batchKeys) batch.delete(this.ref(key));
       await batch.commit();
     }
   }
